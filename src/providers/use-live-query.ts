@@ -1,0 +1,73 @@
+import {
+  keepPreviousData,
+  useInfiniteQuery,
+  useQuery,
+  type QueryKey,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { createContext, use } from 'react';
+
+import { useRuntime } from './runtime-context';
+
+import type { Database } from '@/storage/database';
+import type { Cursor, Page } from '@/storage/paging';
+
+/** False inside a screen that is not focused. Its queries then wait, and re-run on focus. */
+export const QueriesActiveContext = createContext(true);
+
+export interface LiveQueryOptions {
+  enabled?: boolean;
+  /** Shows the previous key's result while the next loads, as a search or filter should. */
+  keepsPreviousData?: boolean;
+}
+
+/**
+ * Runs `query` now and after every commit. `queryKey` must hold every value that `query` depends
+ * on, and `query` must not resolve to undefined.
+ */
+export function useLiveQuery<T>(
+  queryKey: QueryKey,
+  query: (db: Database) => PromiseLike<T>,
+  options: LiveQueryOptions = {},
+): UseQueryResult<T> {
+  const { store } = useRuntime();
+  return useQuery({
+    queryKey,
+    queryFn: () => store.read(query),
+    enabled: options.enabled,
+    placeholderData: options.keepsPreviousData ? keepPreviousData : undefined,
+    subscribed: use(QueriesActiveContext),
+  });
+}
+
+export interface LiveList<Row> {
+  /** Undefined until the first page has loaded. */
+  rows: Row[] | undefined;
+  error: Error | null;
+  loadNextPage(): void;
+  refetch(): void;
+}
+
+/** The keyset-paged form of `useLiveQuery`. */
+export function useLiveList<Row>(
+  queryKey: QueryKey,
+  queryPage: (db: Database, cursor: Cursor) => Promise<Page<Row>>,
+): LiveList<Row> {
+  const { store } = useRuntime();
+  const { data, error, hasNextPage, fetchNextPage, refetch } = useInfiniteQuery({
+    queryKey,
+    queryFn: ({ pageParam }) => store.read((db) => queryPage(db, pageParam)),
+    initialPageParam: null as Cursor,
+    getNextPageParam: (page) => page.nextCursor,
+    placeholderData: keepPreviousData,
+    subscribed: use(QueriesActiveContext),
+  });
+  return {
+    rows: data?.pages.flatMap((page) => page.rows),
+    error,
+    loadNextPage() {
+      if (hasNextPage) void fetchNextPage({ cancelRefetch: false });
+    },
+    refetch: () => void refetch(),
+  };
+}

@@ -1,0 +1,80 @@
+import type { PaperSize } from '@/domain/records/profile';
+import type { SqlDriver } from '@/storage/driver';
+import type { ComponentType } from 'react';
+
+export interface Clock {
+  /** Milliseconds since the Unix epoch. */
+  getNow(): number;
+}
+
+export interface Cryptography {
+  createId(): string;
+  /** Returns the SHA-256 hash in lower-case hexadecimal. */
+  hashBytes(bytes: Uint8Array): Promise<string>;
+}
+
+export interface DatabaseFile {
+  openConnection(): Promise<SqlDriver>;
+  /** Copies the open database, replacing any earlier copy. */
+  createBackup(): Promise<void>;
+  /** Closes the connection, and deletes the database and its backup. */
+  deleteDatabase(): Promise<void>;
+}
+
+/** File contents by file id, encrypted at rest. */
+export interface FileStore {
+  writeFile(fileId: string, bytes: Uint8Array): Promise<void>;
+  /** Resolves to null when the file is not on this phone. */
+  readFile(fileId: string): Promise<Uint8Array | null>;
+  deleteFile(fileId: string): Promise<void>;
+  deleteAllFiles(): Promise<void>;
+}
+
+export interface SecretStore {
+  getSecret(key: string): Promise<string | null>;
+  setSecret(key: string, value: string): Promise<void>;
+  deleteSecret(key: string): Promise<void>;
+}
+
+export interface PrintJob {
+  html: string;
+  paperSize: PaperSize;
+  /** The same margins as the HTML's `@page` rule, which iOS ignores. */
+  marginsPt: { top: number; right: number; bottom: number; left: number };
+}
+
+export interface Printer {
+  renderPdf(job: PrintJob): Promise<Uint8Array>;
+}
+
+export interface FileContent {
+  bytes: Uint8Array;
+  mimeType: string;
+}
+
+export interface ShareSheet {
+  /** Resolves when the sheet closes. The platforms do not report whether the user cancelled. */
+  shareFile(file: FileContent & { fileName: string }): Promise<void>;
+}
+
+export interface HtmlViewProps {
+  html: string;
+  /** The width that `html` is laid out at, in CSS pixels. It is scaled to fit the view. */
+  contentWidth: number;
+  /** Whether the content scrolls and zooms. */
+  isInteractive: boolean;
+  accessibilityLabel: string;
+}
+
+/** Everything that an entry point hands to the app. */
+export interface Services {
+  clock: Clock;
+  cryptography: Cryptography;
+  databaseFile: DatabaseFile;
+  fileStore: FileStore;
+  secretStore: SecretStore;
+  printer: Printer;
+  shareSheet: ShareSheet;
+  /** Shows static HTML, filling its parent. */
+  HtmlView: ComponentType<HtmlViewProps>;
+}

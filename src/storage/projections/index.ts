@@ -1,0 +1,4 @@
+import type { Projection } from './projection';
+
+/** Every projection, in the order in which they run. */
+export const PROJECTIONS: Projection[] = [];

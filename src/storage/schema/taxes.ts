@@ -1,0 +1,24 @@
+import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+
+import { json } from './columns';
+
+import type { TaxPayment } from '@/domain/records/tax-payment';
+import type { TaxRates, TaxSettings } from '@/domain/records/tax-settings';
+
+export const taxSettings = sqliteTable('tax_settings', {
+  id: text().primaryKey(),
+  legalForm: text().$type<TaxSettings['legalForm']>().notNull(),
+  rates: json<TaxRates>().notNull(),
+  hasEditedRates: integer({ mode: 'boolean' }).notNull(),
+  openingProfitMinor: integer().notNull(),
+  isSettled: integer({ mode: 'boolean' }).notNull(),
+});
+
+export const taxPayments = sqliteTable('tax_payments', {
+  id: text().primaryKey(),
+  kind: text().$type<TaxPayment['kind']>().notNull(),
+  taxYear: integer().notNull(),
+  date: text().notNull(),
+  amountMinor: integer().notNull(),
+  createdAt: integer().notNull(),
+});

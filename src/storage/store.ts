@@ -1,0 +1,84 @@
+import { createDatabase, type Database } from './database';
+import { runInTransaction, type SqlDriver } from './driver';
+import { installationIdValue } from './local-values';
+import { migrateDatabase, type MigrationOptions } from './migrate';
+import { createTransaction, type Transaction } from './transaction';
+
+import type { EntityName } from '@/protocol/entities';
+
+export interface Commit {
+  /** Empty when only local tables were written. */
+  changedEntities: Set<EntityName>;
+  /** True when a record became dirty. */
+  hasLocalChanges: boolean;
+}
+
+/**
+ * The one connection, behind one queue. A job has the connection to itself until it settles, so
+ * it must not call `read` or `write`, or wait for the network.
+ */
+export interface Store {
+  installationId: string;
+  read<T>(query: (db: Database) => PromiseLike<T>): Promise<T>;
+  /** Runs `command` in one transaction, then notifies subscribers. */
+  write<T>(command: (tx: Transaction) => PromiseLike<T>): Promise<T>;
+  /** Returns a function that unsubscribes. */
+  subscribe(listener: (commit: Commit) => void): () => void;
+}
+
+export interface StoreOptions extends MigrationOptions {
+  driver: SqlDriver;
+  getNow(): number;
+  createId(): string;
+}
+
+async function ensureInstallationId(db: Database, createId: () => string): Promise<string> {
+  const storedId = await installationIdValue.read(db);
+  if (storedId !== null) return storedId;
+  const installationId = createId();
+  await installationIdValue.write(db, installationId);
+  return installationId;
+}
+
+/** Migrates the database behind `options.driver` and returns its store. */
+export async function openStore(options: StoreOptions): Promise<Store> {
+  const { driver, getNow, createId } = options;
+  await migrateDatabase(driver, options);
+  const db = createDatabase(driver);
+  const installationId = await ensureInstallationId(db, createId);
+  const listeners = new Set<(commit: Commit) => void>();
+  let lastJob: Promise<unknown> = Promise.resolve();
+
+  function enqueueJob<T>(job: () => PromiseLike<T>): Promise<T> {
+    const result = lastJob.then(job);
+    lastJob = result.catch(() => undefined);
+    return result;
+  }
+
+  return {
+    installationId,
+    read: (query) => enqueueJob(() => query(db)),
+    async write(command) {
+      const commit: Commit = { changedEntities: new Set(), hasLocalChanges: false };
+      const result = await enqueueJob(() => {
+        const tx = createTransaction({
+          db,
+          now: getNow(),
+          installationId,
+          createId,
+          onChange(entity, origin) {
+            commit.changedEntities.add(entity);
+            commit.hasLocalChanges ||= origin === 'local';
+          },
+        });
+        return runInTransaction(driver, async () => command(tx));
+      });
+      for (const listener of listeners) listener(commit);
+      return result;
+    },
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+  };
+}
