@@ -94,6 +94,24 @@ CREATE TABLE `profiles` (
 	`document_style` text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `cash_days` (
+	`date` text PRIMARY KEY NOT NULL,
+	`change_minor` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `cash_movements` (
+	`source_entity` text NOT NULL,
+	`source_id` text NOT NULL,
+	`invoice_id` text,
+	`date` text NOT NULL,
+	`direction` text NOT NULL,
+	`change_minor` integer NOT NULL,
+	`description` text NOT NULL,
+	`created_at` integer NOT NULL,
+	PRIMARY KEY(`source_entity`, `source_id`)
+);
+--> statement-breakpoint
+CREATE INDEX `cash_movements_by_date` ON `cash_movements` (`date`,`direction`,`created_at`,`source_id`,`change_minor`);--> statement-breakpoint
 CREATE TABLE `dispatches` (
 	`id` text PRIMARY KEY NOT NULL,
 	`date` text NOT NULL,
