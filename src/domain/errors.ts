@@ -22,7 +22,7 @@ export class RuleError extends Error {
 
 const STORAGE_FULL_PATTERN = /disk is full|ENOSPC|no space left|enough space|out of space|quota/i;
 
-function isStorageFullError(error: unknown): boolean {
+export function isStorageFullError(error: unknown): boolean {
   if (!(error instanceof Error)) return false;
   // A wrapper's message can quote query parameters, so only the root cause is matched.
   return error.cause ? isStorageFullError(error.cause) : STORAGE_FULL_PATTERN.test(String(error));

@@ -57,6 +57,22 @@ export interface ShareSheet {
   shareFile(file: FileContent & { fileName: string }): Promise<void>;
 }
 
+export interface ImageOptions {
+  /** A larger image is scaled down until its longer side has this length. */
+  maxDimensionPx: number;
+}
+
+/**
+ * Photos are encoded as JPEG; other images as PNG, which keeps their transparency. A file that is
+ * not an image or exceeds MAX_FILE_BYTES is refused with a RuleError.
+ */
+export interface ImageService {
+  /** Opens the photo library. Resolves to null when the user cancels. */
+  pickImage(options: ImageOptions): Promise<FileContent | null>;
+  /** Encodes the temporary file that the camera wrote, then deletes it. */
+  importPhoto(uri: string, options: ImageOptions): Promise<FileContent>;
+}
+
 export interface HtmlViewProps {
   html: string;
   /** The width that `html` is laid out at, in CSS pixels. It is scaled to fit the view. */
@@ -75,6 +91,7 @@ export interface Services {
   secretStore: SecretStore;
   printer: Printer;
   shareSheet: ShareSheet;
+  images: ImageService;
   /** Shows static HTML, filling its parent. */
   HtmlView: ComponentType<HtmlViewProps>;
 }
