@@ -1,0 +1,54 @@
+import { resolveTaxSettings, type Jurisdiction } from '@/domain/tax/tax-settings';
+import { getProfile } from '@/storage/records';
+import { taxSettings } from '@/storage/schema/taxes';
+
+import type { Profile } from '@/domain/records/profile';
+import type { TaxRates, TaxSettings } from '@/domain/records/tax-settings';
+import type { Database } from '@/storage/database';
+import type { Transaction } from '@/storage/transaction';
+
+/** The profile and every year's settings, loaded once for a report. */
+export interface TaxContext {
+  profile: Profile;
+  getSettings(taxYear: number): TaxSettings;
+}
+
+export function getJurisdiction(profile: Profile): Jurisdiction {
+  return { country: profile.address.country, currency: profile.currency };
+}
+
+export async function loadTaxContext(db: Database): Promise<TaxContext> {
+  const profile = await getProfile(db);
+  const storedSettings = await db.select().from(taxSettings).orderBy(taxSettings.id);
+  return {
+    profile,
+    getSettings: (taxYear) => resolveTaxSettings(taxYear, storedSettings, getJurisdiction(profile)),
+  };
+}
+
+/** Returns the settings in force in `taxYear`, whether or not that year has a record. */
+export async function getTaxSettings(db: Database, taxYear: number): Promise<TaxSettings> {
+  return (await loadTaxContext(db)).getSettings(taxYear);
+}
+
+export async function updateTaxSettings(
+  tx: Transaction,
+  taxYear: number,
+  changes: Partial<Omit<TaxSettings, 'id'>>,
+): Promise<void> {
+  await tx.saveRecord('taxSettings', { ...(await getTaxSettings(tx.db, taxYear)), ...changes });
+}
+
+/** Changes some rates of `taxYear`. That year and later ones then stop following the preset. */
+export async function updateTaxRates(
+  tx: Transaction,
+  taxYear: number,
+  changes: Partial<TaxRates>,
+): Promise<void> {
+  const settings = await getTaxSettings(tx.db, taxYear);
+  await tx.saveRecord('taxSettings', {
+    ...settings,
+    rates: { ...settings.rates, ...changes, year: taxYear },
+    hasEditedRates: true,
+  });
+}
