@@ -35,6 +35,11 @@ export function getCalendarYear(date: IsoDate): number {
   return Number(date.slice(0, 4));
 }
 
+/** Returns the first day of the calendar month of `date`. */
+export function getMonthStart(date: IsoDate): IsoDate {
+  return `${date.slice(0, 7)}-01`;
+}
+
 /** Returns the range of `monthCount` whole months that begins on `startDate`. */
 export function getMonthsRange(startDate: IsoDate, monthCount: number): DateRange {
   return { startDate, endDate: addDaysToDate(addMonthsToDate(startDate, monthCount), -1) };

@@ -18,7 +18,17 @@ export const expenses = sqliteTable(
     receiptFileId: text(),
     createdAt: integer().notNull(),
   },
-  (table) => [index('expenses_by_date').on(table.date, table.createdAt, table.id)],
+  // The trailing columns let monthly totals read the index alone.
+  (table) => [
+    index('expenses_by_date').on(
+      table.date,
+      table.createdAt,
+      table.id,
+      table.netMinor,
+      table.vatMinor,
+    ),
+    index('expenses_by_receipt').on(table.receiptFileId),
+  ],
 );
 
 export const cashEntries = sqliteTable('cash_entries', {
