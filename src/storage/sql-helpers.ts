@@ -46,9 +46,9 @@ export async function upsertRows<T extends SQLiteTable>(
       .map(([key]) => [key, sql`excluded.${sql.identifier(toSnakeCase(key))}`]),
   );
   for (const batch of splitIntoBatches(rows)) {
-    await db
-      .insert<SQLiteTable>(table)
-      .values(batch)
-      .onConflictDoUpdate({ target: keyColumns, set });
+    const insert = db.insert<SQLiteTable>(table).values(batch);
+    // A table that has key columns only has nothing to update.
+    if (Object.keys(set).length === 0) await insert.onConflictDoNothing();
+    else await insert.onConflictDoUpdate({ target: keyColumns, set });
   }
 }
