@@ -20,7 +20,8 @@ CREATE TABLE `expenses` (
 	`created_at` integer NOT NULL
 );
 --> statement-breakpoint
-CREATE INDEX `expenses_by_date` ON `expenses` (`date`,`created_at`,`id`);--> statement-breakpoint
+CREATE INDEX `expenses_by_date` ON `expenses` (`date`,`created_at`,`id`,`net_minor`,`vat_minor`);--> statement-breakpoint
+CREATE INDEX `expenses_by_receipt` ON `expenses` (`receipt_file_id`);--> statement-breakpoint
 CREATE TABLE `home_office_days` (
 	`id` text PRIMARY KEY NOT NULL
 );
