@@ -9,7 +9,10 @@ export const paymentSchema = z.object({
   /** A transfer is one of two records that move money from an invoice to its replacement. */
   kind: z.enum(['payment', 'refund', 'transfer', 'bank_fee', 'bad_debt']),
   date: dateSchema,
-  /** The amount settled, in the invoice's currency. Negative for a refund or outgoing transfer. */
+  /**
+   * The amount settled, in the invoice's currency. Negative for a refund, an outgoing transfer and
+   * the reversal of a bad debt when its invoice is cancelled.
+   */
   amountMinor: z.int(),
   /** The value in the home currency, with the sign of `amountMinor`. */
   homeAmountMinor: z.int(),

@@ -113,6 +113,41 @@ CREATE TABLE `cash_movements` (
 );
 --> statement-breakpoint
 CREATE INDEX `cash_movements_by_date` ON `cash_movements` (`date`,`direction`,`created_at`,`source_id`,`change_minor`);--> statement-breakpoint
+CREATE TABLE `document_summaries` (
+	`id` text PRIMARY KEY NOT NULL,
+	`type` text NOT NULL,
+	`list_type` text NOT NULL,
+	`status` text NOT NULL,
+	`is_sent` integer NOT NULL,
+	`number` text,
+	`series_letter` text,
+	`sequence` integer,
+	`client_id` text,
+	`client_name` text,
+	`issue_date` text NOT NULL,
+	`issue_year` integer NOT NULL,
+	`due_date` text,
+	`recorded_at` integer NOT NULL,
+	`currency` text NOT NULL,
+	`total_minor` integer NOT NULL,
+	`received_minor` integer NOT NULL,
+	`written_off_minor` integer NOT NULL,
+	`open_minor` integer NOT NULL,
+	`open_home_minor` integer NOT NULL,
+	`overpaid_minor` integer NOT NULL,
+	`reminder_level` integer,
+	`search_text` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `document_summaries_by_type` ON `document_summaries` (`list_type`,`issue_date`,`recorded_at`,`id`,`search_text`);--> statement-breakpoint
+CREATE INDEX `document_summaries_by_status` ON `document_summaries` (`list_type`,`status`,`issue_date`,`recorded_at`,`id`,`search_text`);--> statement-breakpoint
+CREATE INDEX `document_summaries_by_client` ON `document_summaries` (`client_id`,`issue_date`,`recorded_at`,`id`,`search_text`);--> statement-breakpoint
+CREATE INDEX `document_summaries_by_recency` ON `document_summaries` (`recorded_at`);--> statement-breakpoint
+CREATE INDEX `document_summaries_by_sequence` ON `document_summaries` (`type`,`series_letter`,`sequence`);--> statement-breakpoint
+CREATE INDEX `document_summaries_by_yearly_sequence` ON `document_summaries` (`type`,`series_letter`,`issue_year`,`sequence`);--> statement-breakpoint
+CREATE INDEX `document_summaries_unpaid` ON `document_summaries` (`due_date`,`recorded_at`,`id`,`open_home_minor`,`open_minor`) WHERE open_minor > 0;--> statement-breakpoint
+CREATE INDEX `document_summaries_unpaid_by_client` ON `document_summaries` (`client_id`,`due_date`,`open_home_minor`,`open_minor`) WHERE open_minor > 0;--> statement-breakpoint
+CREATE INDEX `document_summaries_overpaid` ON `document_summaries` (`overpaid_minor`) WHERE overpaid_minor > 0;--> statement-breakpoint
 CREATE TABLE `dispatches` (
 	`id` text PRIMARY KEY NOT NULL,
 	`date` text NOT NULL,
@@ -158,6 +193,7 @@ CREATE TABLE `documents` (
 CREATE INDEX `documents_by_source` ON `documents` (`source_document_id`);--> statement-breakpoint
 CREATE INDEX `documents_by_draft` ON `documents` (`draft_id`);--> statement-breakpoint
 CREATE INDEX `documents_by_number` ON `documents` (`number`);--> statement-breakpoint
+CREATE INDEX `documents_by_foreign_currency` ON `documents` (`currency`,`finalised_at`) WHERE exchange_rate is not null;--> statement-breakpoint
 CREATE TABLE `estimate_decisions` (
 	`id` text PRIMARY KEY NOT NULL,
 	`date` text NOT NULL,

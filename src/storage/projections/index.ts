@@ -1,6 +1,7 @@
 import { projectCashbook } from './cashbook';
+import { projectDocumentSummaries } from './document-summaries';
 
 import type { Projection } from './projection';
 
 /** Every projection, in the order in which they run. */
-export const PROJECTIONS: Projection[] = [projectCashbook];
+export const PROJECTIONS: Projection[] = [projectDocumentSummaries, projectCashbook];

@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import { json } from './columns';
@@ -46,6 +47,9 @@ export const documents = sqliteTable(
     index('documents_by_draft').on(table.draftId),
     // Not unique: numbers issued on two phones before sign-in are both kept.
     index('documents_by_number').on(table.number),
+    index('documents_by_foreign_currency')
+      .on(table.currency, table.finalisedAt)
+      .where(sql`exchange_rate is not null`),
   ],
 );
 

@@ -1,0 +1,100 @@
+import { addDaysToDate, toLocalDate, type IsoDate } from '../dates';
+import { resolveTaxTreatment } from './tax-treatment';
+import { calculateTotals, type LineAmounts } from './totals';
+
+import type { Client } from '../records/client';
+import type { Document, Line } from '../records/document';
+import type { DocumentType } from '../records/fields';
+import type { Profile } from '../records/profile';
+
+/** A draft whose amounts need not be present or up to date. */
+export type DraftInput = Omit<Document, 'lines' | 'netMinor' | 'vatMinor' | 'grossMinor'> & {
+  lines: Omit<Line, keyof LineAmounts>[];
+};
+
+export type ClientDefaults = Pick<
+  Document,
+  'clientId' | 'language' | 'currency' | 'taxTreatment' | 'dueDate'
+>;
+
+export interface DraftIdentity {
+  id: string;
+  type: DocumentType;
+  /** Milliseconds since the Unix epoch. Its local day becomes the issue date. */
+  now: number;
+}
+
+const ESTIMATE_VALIDITY_DAYS = 30;
+const REMINDER_TERM_DAYS = 7;
+
+const UNFINALISED_FIELDS = {
+  draftId: null,
+  finalisedAt: null,
+  number: null,
+  seriesLetter: null,
+  sequence: null,
+  snapshot: null,
+};
+
+function getDefaultDueDate(
+  { type, issueDate }: Pick<Document, 'type' | 'issueDate'>,
+  paymentTermDays: number,
+): IsoDate | null {
+  if (type === 'invoice') return addDaysToDate(issueDate, paymentTermDays);
+  if (type === 'estimate') return addDaysToDate(issueDate, ESTIMATE_VALIDITY_DAYS);
+  return type === 'reminder' ? addDaysToDate(issueDate, REMINDER_TERM_DAYS) : null;
+}
+
+/** Returns the fields that `client` determines, each falling back to `profile`. */
+export function getClientDefaults(
+  draft: Pick<Document, 'type' | 'issueDate'>,
+  profile: Profile,
+  client: Client | null,
+): ClientDefaults {
+  return {
+    clientId: client?.id ?? null,
+    language: client?.language ?? profile.language,
+    currency: client?.currency ?? profile.currency,
+    taxTreatment: resolveTaxTreatment(profile.taxMode, client?.taxTreatment ?? null),
+    dueDate: getDefaultDueDate(draft, client?.paymentTermDays ?? profile.paymentTermDays),
+  };
+}
+
+export function buildEmptyDraft(
+  { id, type, now }: DraftIdentity,
+  profile: Profile,
+  client: Client | null,
+): Document {
+  const issueDate = toLocalDate(now);
+  return {
+    id,
+    type,
+    issueDate,
+    ...getClientDefaults({ type, issueDate }, profile, client),
+    sourceDocumentId: null,
+    supplyDate: null,
+    supplyEndDate: null,
+    clientReference: '',
+    notes: '',
+    exchangeRate: null,
+    lines: [],
+    netMinor: 0,
+    vatMinor: 0,
+    grossMinor: 0,
+    reminder: null,
+    unparsedInput: null,
+    createdAt: now,
+    ...UNFINALISED_FIELDS,
+  };
+}
+
+/** Applies the tax mode and home currency of `profile` to `input`, and recalculates its amounts. */
+export function normaliseDraft(input: DraftInput, profile: Profile): Document {
+  const draft = {
+    ...input,
+    ...UNFINALISED_FIELDS,
+    taxTreatment: resolveTaxTreatment(profile.taxMode, input.taxTreatment),
+    exchangeRate: input.currency === profile.currency ? null : input.exchangeRate,
+  };
+  return { ...draft, ...calculateTotals(draft.lines, draft) };
+}
