@@ -47,6 +47,16 @@ export interface Printer {
   renderPdf(job: PrintJob): Promise<Uint8Array>;
 }
 
+export type FontSubset =
+  'latin' | 'latin-ext' | 'vietnamese' | 'greek' | 'cyrillic' | 'cyrillic-ext';
+export type FontWeight = 400 | 600;
+
+/** The subsets of Inter that printed pages inline. */
+export interface PrintFonts {
+  /** Returns the WOFF2 file in base64. */
+  loadFont(subset: FontSubset, weight: FontWeight): Promise<string>;
+}
+
 export interface FileContent {
   bytes: Uint8Array;
   mimeType: string;
@@ -90,6 +100,7 @@ export interface Services {
   fileStore: FileStore;
   secretStore: SecretStore;
   printer: Printer;
+  printFonts: PrintFonts;
   shareSheet: ShareSheet;
   images: ImageService;
   /** Shows static HTML, filling its parent. */

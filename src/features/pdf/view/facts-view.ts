@@ -1,0 +1,46 @@
+import { collectLabelledValues, type LabelledValue } from './labelled-value';
+
+import type { DocumentLocale } from './document-locale';
+import type { FinalisedDocument } from '@/domain/records/document';
+
+/** Countries whose invoices must state the supply date even when it is the issue date. */
+const SUPPLY_DATE_COUNTRIES = ['AT', 'DE'];
+
+type Fact = [label: string, value: string | null];
+
+function buildSupplyFact(document: FinalisedDocument, locale: DocumentLocale): Fact {
+  const { wording, formatDate } = locale;
+  const { type, issueDate, supplyDate, supplyEndDate, snapshot } = document;
+  const isDelivery = type === 'delivery_note';
+  if (supplyDate && supplyEndDate && supplyEndDate !== supplyDate) {
+    return [
+      isDelivery ? wording.deliveryPeriod : wording.supplyPeriod,
+      `${formatDate(supplyDate)} – ${formatDate(supplyEndDate)}`,
+    ];
+  }
+  const isRequired =
+    type === 'invoice' && SUPPLY_DATE_COUNTRIES.includes(snapshot.seller.address.country);
+  const date = supplyDate ?? (isRequired ? issueDate : null);
+  return [isDelivery ? wording.deliveryDate : wording.supplyDate, date && formatDate(date)];
+}
+
+function buildSourceFacts({ type, snapshot }: FinalisedDocument, locale: DocumentLocale): Fact[] {
+  const { wording } = locale;
+  const { source } = snapshot;
+  if (source === null) return [];
+  const isReplacement = type === 'invoice' && source.type === 'invoice';
+  return [[isReplacement ? wording.replacesInvoice : wording.titles[source.type], source.number]];
+}
+
+/** Returns the dates and references of the document's header. */
+export function buildFacts(document: FinalisedDocument, locale: DocumentLocale): LabelledValue[] {
+  const { wording, formatDate } = locale;
+  const { type, issueDate, dueDate } = document;
+  return collectLabelledValues([
+    [type === 'invoice' ? wording.invoiceDate : wording.date, formatDate(issueDate)],
+    buildSupplyFact(document, locale),
+    [type === 'estimate' ? wording.validUntil : wording.dueDate, dueDate && formatDate(dueDate)],
+    ...buildSourceFacts(document, locale),
+    [wording.clientReference, document.clientReference],
+  ]);
+}

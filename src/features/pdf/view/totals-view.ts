@@ -1,0 +1,97 @@
+import Big from 'big.js';
+
+import { getCountry } from '@/domain/countries';
+import { convertToHomeCurrency } from '@/domain/currency';
+import { EXCHANGE_RATE_SCALE, roundToScale } from '@/domain/decimal';
+import { sumByVatRate } from '@/domain/documents/totals';
+
+import { collectLabelledValues, type LabelledValue } from './labelled-value';
+
+import type { DocumentLocale } from './document-locale';
+import type { FinalisedDocument } from '@/domain/records/document';
+
+export interface TotalsView {
+  subtotals: LabelledValue[];
+  total: LabelledValue;
+  /** The tax in the home currency and the exchange rate. Empty in the home currency. */
+  conversions: LabelledValue[];
+  taxNote: string;
+}
+
+/** A VAT rate of 0% is stated, whereas an invoice without sales tax does not mention the tax. */
+export function printsTax({ taxTreatment, lines, snapshot }: FinalisedDocument): boolean {
+  const isVat = getCountry(snapshot.seller.address.country).taxName === 'vat';
+  return taxTreatment === 'standard' && (isVat || lines.some((line) => line.vatRateE3 > 0));
+}
+
+function buildSubtotals(document: FinalisedDocument, locale: DocumentLocale): LabelledValue[] {
+  if (!printsTax(document)) return [];
+  const { wording, taxName, formatMoney, formatPercent } = locale;
+  const rateTotals = sumByVatRate(document);
+  return [
+    { label: wording.subtotal, value: formatMoney(document.netMinor) },
+    ...rateTotals.map(({ vatRateE3, netMinor, vatMinor }) => {
+      const tax = `${taxName} ${formatPercent(vatRateE3)}`;
+      return {
+        label: rateTotals.length > 1 ? wording.describeTaxBase(tax, formatMoney(netMinor)) : tax,
+        value: formatMoney(vatMinor),
+      };
+    }),
+  ];
+}
+
+function buildConversions(document: FinalisedDocument, locale: DocumentLocale): LabelledValue[] {
+  const { wording, taxName, formatMoney, formatNumber, formatPercent } = locale;
+  const { currency, exchangeRate } = document;
+  const { homeCurrency } = document.snapshot;
+  if (currency === homeCurrency || exchangeRate === null) return [];
+
+  const conversion = { currency, homeCurrency, exchangeRate };
+  const scaledRate = roundToScale(new Big(exchangeRate), EXCHANGE_RATE_SCALE);
+  return [
+    ...sumByVatRate(document)
+      .filter(({ vatMinor }) => vatMinor !== 0)
+      .map(({ vatRateE3, vatMinor }) => ({
+        label: `${taxName} ${formatPercent(vatRateE3)} in ${homeCurrency}`,
+        value: formatMoney(convertToHomeCurrency(vatMinor, conversion), homeCurrency),
+      })),
+    {
+      label: wording.exchangeRate,
+      value: `1 ${currency} = ${formatNumber(scaledRate, EXCHANGE_RATE_SCALE)} ${homeCurrency}`,
+    },
+  ];
+}
+
+/** Appends the currency code for a client abroad, to whom a symbol such as $ is ambiguous. */
+function labelTotal(label: string, { currency, snapshot }: FinalisedDocument): string {
+  const isDomestic = snapshot.seller.address.country === snapshot.client.address.country;
+  return isDomestic ? label : `${label} (${currency})`;
+}
+
+/** Returns null for a delivery note, which has no amounts. */
+export function buildTotalsView(
+  document: FinalisedDocument,
+  locale: DocumentLocale,
+): TotalsView | null {
+  const { wording, formatMoney } = locale;
+  const { reminder, snapshot } = document;
+  if (document.type === 'delivery_note') return null;
+  if (reminder) {
+    const { openMinor } = reminder;
+    const settledMinor = snapshot.source ? snapshot.source.grossMinor - openMinor : 0;
+    return {
+      subtotals: collectLabelledValues([
+        [wording.settledAmount, settledMinor > 0 && formatMoney(-settledMinor)],
+      ]),
+      total: { label: labelTotal(wording.openAmount, document), value: formatMoney(openMinor) },
+      conversions: [],
+      taxNote: '',
+    };
+  }
+  return {
+    subtotals: buildSubtotals(document, locale),
+    total: { label: labelTotal(wording.total, document), value: formatMoney(document.grossMinor) },
+    conversions: buildConversions(document, locale),
+    taxNote: snapshot.taxNote,
+  };
+}
