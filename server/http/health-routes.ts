@@ -1,0 +1,17 @@
+import { sql } from 'drizzle-orm';
+
+import { summariseError } from './errors';
+
+import type { Routes } from '../context';
+
+export const healthRoutes: Routes = async (app, { db }) => {
+  app.get('/health', { logLevel: 'warn', config: { rateLimit: false } }, async (request, reply) => {
+    try {
+      await db.execute(sql`select 1`);
+      return { status: 'ok' };
+    } catch (error) {
+      request.log.error({ error: summariseError(error) }, 'health check failed');
+      return reply.status(503).send({ status: 'database_unavailable' });
+    }
+  });
+};

@@ -1,0 +1,91 @@
+import { and, eq, inArray, isNotNull, or, sql, type SQL } from 'drizzle-orm';
+
+import {
+  formatRecordKey,
+  MONEY_ENTITIES,
+  SETTINGS_ENTITIES,
+  type RecordKey,
+  type RemoteRecord,
+} from '@/protocol/sync';
+
+import { records } from './tables';
+
+import type { StoredRevision, VersionedRecord } from './plan-push';
+import type { Database } from '../database/connection';
+
+const stampColumns = {
+  entity: records.entity,
+  recordId: records.recordId,
+  version: records.version,
+  updatedAt: records.updatedAt,
+  installationId: records.installationId,
+};
+
+export const remoteRecordColumns = { ...stampColumns, data: records.data };
+
+/** Also matches records of other entities with the same id, such as a document's annotations. */
+function matchesRecordIds(accountId: string, keys: RecordKey[]): SQL | undefined {
+  const recordIds = sql.param(keys.map((key) => key.recordId));
+  return and(eq(records.accountId, accountId), sql`${records.recordId} = any(${recordIds})`);
+}
+
+export function findRevisions(
+  db: Database,
+  accountId: string,
+  keys: RecordKey[],
+): Promise<StoredRevision[]> {
+  return db
+    .select({ ...stampColumns, isFinalised: records.isFinalised, byteLength: records.byteLength })
+    .from(records)
+    .where(matchesRecordIds(accountId, keys));
+}
+
+export async function findRemoteRecords(
+  db: Database,
+  accountId: string,
+  keys: RecordKey[],
+): Promise<RemoteRecord[]> {
+  if (keys.length === 0) return [];
+  const formattedKeys = new Set(keys.map(formatRecordKey));
+  const rows = await db
+    .select(remoteRecordColumns)
+    .from(records)
+    .where(matchesRecordIds(accountId, keys));
+  return rows.filter((row) => formattedKeys.has(formatRecordKey(row)));
+}
+
+export function findSettingsRecords(db: Database, accountId: string): Promise<RemoteRecord[]> {
+  return db
+    .select(remoteRecordColumns)
+    .from(records)
+    .where(and(eq(records.accountId, accountId), inArray(records.entity, SETTINGS_ENTITIES)));
+}
+
+export async function hasRecordedMoney(db: Database, accountId: string): Promise<boolean> {
+  const isMoney = or(records.isFinalised, inArray(records.entity, MONEY_ENTITIES));
+  const rows = await db
+    .select({ version: records.version })
+    .from(records)
+    .where(and(eq(records.accountId, accountId), isNotNull(records.data), isMoney))
+    .limit(1);
+  return rows.length > 0;
+}
+
+/** One statement with one JSON parameter, whatever the number of `writes`. */
+export async function upsertRecords(
+  db: Database,
+  accountId: string,
+  writes: VersionedRecord[],
+): Promise<void> {
+  await db.execute(sql`
+    insert into ${records} (account_id, entity, record_id, version, updated_at, installation_id,
+      is_finalised, file_id, byte_length, data)
+    select ${accountId}, pushed.*
+    from jsonb_to_recordset(${JSON.stringify(writes)}) as pushed (entity text, "recordId" text,
+      version bigint, "updatedAt" bigint, "installationId" text, "isFinalised" boolean,
+      "fileId" text, "byteLength" integer, data jsonb)
+    on conflict (account_id, record_id, entity) do update set
+      version = excluded.version, updated_at = excluded.updated_at,
+      installation_id = excluded.installation_id, is_finalised = excluded.is_finalised,
+      file_id = excluded.file_id, byte_length = excluded.byte_length, data = excluded.data`);
+}

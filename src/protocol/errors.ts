@@ -1,0 +1,29 @@
+import { z } from 'zod';
+
+/** The HTTP status of every error code that the server replies with. */
+export const SERVER_ERROR_STATUSES = {
+  invalid_request: 400,
+  unsupported_protocol: 400,
+  hash_mismatch: 400,
+  unauthorised: 401,
+  invalid_id_token: 401,
+  not_found: 404,
+  stale_epoch: 409,
+  account_mismatch: 409,
+  currency_mismatch: 409,
+  too_large: 413,
+  storage_limit: 413,
+  unsupported_media_type: 415,
+  upgrade_required: 426,
+  rate_limited: 429,
+  server_error: 500,
+} as const;
+
+export type ServerErrorCode = keyof typeof SERVER_ERROR_STATUSES;
+
+export const errorReplySchema = z.object({
+  code: z.enum(Object.keys(SERVER_ERROR_STATUSES) as ServerErrorCode[]),
+  /** For developers. The app has its own text for each code. */
+  message: z.string(),
+});
+export type ErrorReply = z.infer<typeof errorReplySchema>;

@@ -1,0 +1,24 @@
+import type { FileContent } from '../services';
+import type { SignInReply, SignInRequest, Tokens } from '@/protocol/auth';
+import type { PullQuery, PullReply, PushedRecord, PushReply } from '@/protocol/sync';
+
+/** The backend's calls. Each rejects with an ApiError, and all but `signIn` need a session. */
+export interface ApiClient {
+  /** Does not store the tokens that it returns. */
+  signIn(request: SignInRequest): Promise<SignInReply>;
+  signOut(): Promise<void>;
+  pushRecords(records: PushedRecord[]): Promise<PushReply>;
+  pullRecords(query: PullQuery): Promise<PullReply>;
+  uploadFile(fileId: string, file: FileContent): Promise<void>;
+  downloadFile(fileId: string): Promise<FileContent>;
+  listSeriesLetters(): Promise<string[]>;
+  takeOverSeries(seriesLetter: string): Promise<void>;
+  deleteAccountData(): Promise<void>;
+}
+
+/** Where an ApiClient reads and rotates the session's tokens. */
+export interface TokenStore {
+  getTokens(): Tokens | null;
+  /** Null records that the server has ended the session. */
+  setTokens(tokens: Tokens | null): Promise<void>;
+}

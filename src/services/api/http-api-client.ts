@@ -1,0 +1,59 @@
+import { signInReplySchema } from '@/protocol/auth';
+import { FILE_TIMEOUT_MS } from '@/protocol/limits';
+import { mediaIdSchema } from '@/protocol/media';
+import { seriesListSchema } from '@/protocol/series';
+import { pullReplySchema, pushReplySchema } from '@/protocol/sync';
+
+import { parseReply, type HttpEndpoint } from './http-request';
+import { createHttpTransport } from './http-transport';
+
+import type { ApiClient, TokenStore } from './api-client';
+
+export function createHttpApiClient(
+  endpoint: HttpEndpoint | null,
+  tokenStore: TokenStore,
+): ApiClient {
+  const { sendPublicRequest, sendRequest, requestJson } = createHttpTransport(endpoint, tokenStore);
+
+  return {
+    async signIn(json) {
+      const reply = await sendPublicRequest({ method: 'POST', path: '/auth/google', json });
+      return parseReply(signInReplySchema, reply);
+    },
+
+    async signOut() {
+      await sendRequest({ method: 'POST', path: '/auth/sign-out', json: {} });
+    },
+
+    pushRecords: (records) =>
+      requestJson(pushReplySchema, { method: 'POST', path: '/sync/push', json: { records } }),
+
+    pullRecords: (query) =>
+      requestJson(pullReplySchema, { method: 'GET', path: '/sync/pull', query }),
+
+    async uploadFile(fileId, file) {
+      const path = `/media/${fileId}`;
+      await requestJson(mediaIdSchema, { method: 'PUT', path, file, timeoutMs: FILE_TIMEOUT_MS });
+    },
+
+    downloadFile: (fileId) =>
+      sendRequest({ method: 'GET', path: `/media/${fileId}`, timeoutMs: FILE_TIMEOUT_MS }),
+
+    async listSeriesLetters() {
+      const reply = await requestJson(seriesListSchema, { method: 'GET', path: '/account/series' });
+      return reply.seriesLetters;
+    },
+
+    async takeOverSeries(seriesLetter) {
+      await sendRequest({
+        method: 'POST',
+        path: '/account/series/takeover',
+        json: { seriesLetter },
+      });
+    },
+
+    async deleteAccountData() {
+      await sendRequest({ method: 'DELETE', path: '/account/data', timeoutMs: FILE_TIMEOUT_MS });
+    },
+  };
+}
