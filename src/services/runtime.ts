@@ -1,13 +1,18 @@
 import { openStore, type Store } from '@/storage/store';
 
+import { openSession, type Session } from './account/session';
+import { createHttpApiClient } from './api/http-api-client';
 import { createFileRepository, type FileRepository } from './files/file-repository';
 
+import type { ApiClient } from './api/api-client';
 import type { Services } from './services';
 
 /** The handed-in services, and everything built on them once the database is open. */
 export interface Runtime extends Services {
   store: Store;
   files: FileRepository;
+  session: Session;
+  api: ApiClient;
 }
 
 export async function openRuntime(services: Services): Promise<Runtime> {
@@ -18,5 +23,7 @@ export async function openRuntime(services: Services): Promise<Runtime> {
     getNow: clock.getNow,
     createId: cryptography.createId,
   });
-  return { ...services, store, files: createFileRepository(store, services) };
+  const session = await openSession(store, services.secretStore);
+  const api = createHttpApiClient(services.backend, session);
+  return { ...services, store, session, api, files: createFileRepository(store, services) };
 }

@@ -92,8 +92,27 @@ export interface HtmlViewProps {
   accessibilityLabel: string;
 }
 
+export interface IdentityProvider {
+  /** Lets the user choose an account. Resolves to its ID token, or null when they cancel. */
+  requestIdToken(): Promise<string | null>;
+}
+
+export interface NetworkMonitor {
+  /** Calls `listener` whenever the phone regains a connection. Returns a function that stops it. */
+  subscribeToReconnect(listener: () => void): () => void;
+}
+
+export interface Backend {
+  serverUrl: string;
+  fetch(url: string, init: RequestInit): Promise<Response>;
+  identityProvider: IdentityProvider;
+  networkMonitor: NetworkMonitor;
+}
+
 /** Everything that an entry point hands to the app. */
 export interface Services {
+  /** Absent in a build without a server URL or a Google client id. */
+  backend?: Backend;
   clock: Clock;
   cryptography: Cryptography;
   databaseFile: DatabaseFile;

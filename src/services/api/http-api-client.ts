@@ -10,7 +10,7 @@ import { createHttpTransport } from './http-transport';
 import type { ApiClient, TokenStore } from './api-client';
 
 export function createHttpApiClient(
-  endpoint: HttpEndpoint | null,
+  endpoint: HttpEndpoint | undefined,
   tokenStore: TokenStore,
 ): ApiClient {
   const { sendPublicRequest, sendRequest, requestJson } = createHttpTransport(endpoint, tokenStore);

@@ -5,7 +5,7 @@ import { PROTOCOL_HEADER, PROTOCOL_VERSION } from '@/protocol/version';
 import { ApiError } from './api-error';
 import { encodeMultipart, type EncodedBody } from './multipart';
 
-import type { FileContent } from '../services';
+import type { Backend, FileContent } from '../services';
 import type { z } from 'zod';
 
 export interface HttpRequest {
@@ -19,10 +19,7 @@ export interface HttpRequest {
   timeoutMs?: number;
 }
 
-export interface HttpEndpoint {
-  serverUrl: string;
-  fetch(url: string, init: RequestInit): Promise<Response>;
-}
+export type HttpEndpoint = Pick<Backend, 'serverUrl' | 'fetch'>;
 
 export function parseReply<T>(schema: z.ZodType<T>, { bytes }: FileContent): T {
   try {

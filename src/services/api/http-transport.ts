@@ -15,9 +15,9 @@ export interface HttpTransport {
   requestJson<T>(schema: z.ZodType<T>, request: HttpRequest): Promise<T>;
 }
 
-/** `endpoint` is null in a build without a server, where every request fails as `signed_out`. */
+/** Without an `endpoint`, every request fails with `signed_out`. */
 export function createHttpTransport(
-  endpoint: HttpEndpoint | null,
+  endpoint: HttpEndpoint | undefined,
   tokenStore: TokenStore,
 ): HttpTransport {
   let pendingRefresh: Promise<void> | null = null;
