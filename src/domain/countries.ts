@@ -44,6 +44,8 @@ const EU_MEMBERS = createCodeSet(
 const LETTER_PAPER_COUNTRIES = createCodeSet('BZ CA CL CO CR DO GT MX NI PA PH PR SV US VE');
 const GERMAN_LANGUAGE_COUNTRIES = createCodeSet('AT CH DE LI');
 const SALES_TAX_COUNTRIES = createCodeSet('MY PR US');
+/** Countries whose first English alias, such as `China`, is the name in everyday use. */
+const SHORT_NAME_COUNTRIES = createCodeSet('CN GM IR MK RU TW TZ US');
 const MILE_COUNTRIES = createCodeSet('GB US');
 const DECIMAL_COMMA_COUNTRIES = createCodeSet(
   'AD AL AR AT BA BE BG BO BR BY CL CO CR CY CZ DE DK EC EE ES FI FR GR HR HU ID IS IT LT LU LV ' +
@@ -109,7 +111,13 @@ export function getCountry(code: string): Country {
 }
 
 export function getCountryName(code: string, language: Language = 'en'): string {
-  return getName(code, language) ?? code;
+  const select = language === 'en' && SHORT_NAME_COUNTRIES.has(code) ? 'alias' : 'official';
+  return getName(code, language, { select }) ?? code;
+}
+
+/** Returns every English and German name of the country, for searching. */
+export function listCountryAliases(code: string): string[] {
+  return ['en', 'de'].flatMap((language) => getName(code, language, { select: 'all' }) ?? []);
 }
 
 /** Returns the English name of the tax on sales, for the start or the middle of a sentence. */

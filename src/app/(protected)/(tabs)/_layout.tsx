@@ -1,0 +1,7 @@
+import { TabNavigator } from '@/navigation/tab-navigator';
+
+import type { ReactNode } from 'react';
+
+export default function TabsLayout(): ReactNode {
+  return <TabNavigator />;
+}

@@ -1,0 +1,3 @@
+export { ModalStack as default } from '@/navigation/modal-stack';
+
+export const unstable_settings = { anchor: '(tabs)' };

@@ -1,0 +1,82 @@
+import { createContext, use, useEffect, useEffectEvent, useId, type ReactNode } from 'react';
+import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
+import { Portal } from 'react-native-paper';
+import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
+
+import { QueriesActiveContext } from '@/providers/use-live-query';
+import { useColors } from '@/theme/use-colors';
+
+export const OVERLAY_ANIMATION_MS = 200;
+
+interface OverlayStack {
+  /** Ids of the visible overlays, topmost last. */
+  overlayIds: string[];
+  setOverlayIds(update: (overlayIds: string[]) => string[]): void;
+}
+
+export const OverlayStackContext = createContext<OverlayStack | null>(null);
+
+interface OverlayProps {
+  role: 'dialog' | 'alertdialog';
+  label: string;
+  /** Called for a tap on the backdrop, Android's Back and VoiceOver's escape gesture. */
+  onDismiss(): void;
+  children: ReactNode;
+}
+
+/**
+ * The base of sheets and dialogs. It is a portal and not a native modal, because iOS refuses to
+ * present a second modal, such as the share sheet, from a controller that is presenting one.
+ */
+export function Overlay({ role, label, onDismiss, children }: OverlayProps): ReactNode {
+  const stack = use(OverlayStackContext);
+  if (stack === null) throw new Error('Overlay was rendered outside OverlayHost');
+  const { overlayIds, setOverlayIds } = stack;
+  const colors = useColors();
+  const overlayId = useId();
+  const isScreenFocused = use(QueriesActiveContext);
+  const isTopmost = overlayIds.at(-1) === overlayId;
+
+  useEffect(() => {
+    if (!isScreenFocused) return;
+    Keyboard.dismiss();
+    setOverlayIds((ids) => [...ids, overlayId]);
+    return () => setOverlayIds((ids) => ids.filter((id) => id !== overlayId));
+  }, [isScreenFocused, overlayId, setOverlayIds]);
+
+  const handleBackPress = useEffectEvent(() => {
+    onDismiss();
+    return true;
+  });
+  useEffect(() => {
+    if (!isTopmost || Platform.OS !== 'android') return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
+    return () => subscription.remove();
+  }, [isTopmost]);
+
+  return (
+    <Portal>
+      <View
+        role={role}
+        aria-modal
+        aria-label={label}
+        aria-hidden={!isTopmost}
+        onAccessibilityEscape={onDismiss}
+        style={[StyleSheet.absoluteFill, !isScreenFocused && styles.hidden]}
+      >
+        <Animated.View
+          entering={FadeIn.duration(OVERLAY_ANIMATION_MS)}
+          exiting={FadeOut.duration(OVERLAY_ANIMATION_MS)}
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={() => onDismiss()}
+          style={[StyleSheet.absoluteFill, { backgroundColor: colors.backdrop }]}
+        />
+        {children}
+      </View>
+    </Portal>
+  );
+}
+
+const styles = StyleSheet.create({
+  hidden: { display: 'none' },
+});

@@ -1,0 +1,134 @@
+import { Children, Fragment, isValidElement, type ReactNode } from 'react';
+import { StyleSheet, View, type AccessibilityProps } from 'react-native';
+import { Divider } from 'react-native-paper';
+
+import { spacing } from '@/theme/metrics';
+
+import { Card } from './card';
+import { Icon, IconTile, type IconName } from './icon';
+import { Section } from './section';
+import { Text } from './text';
+import { Touchable, type TouchableProps } from './touchable';
+import { useAction } from './use-action';
+
+import type { Tone } from '@/theme/colors';
+
+export interface RowProps extends AccessibilityProps {
+  title: string;
+  subtitle?: string;
+  icon?: IconName;
+  /** Colours the icon tile. `danger` colours the title too. */
+  tone?: Tone;
+  leading?: ReactNode;
+  /** Muted text at the end of the row. */
+  value?: string;
+  trailing?: ReactNode;
+  /** Runs through `useAction`. */
+  onPress?(): unknown;
+  /** Defaults to true for a pressable row without `trailing`. */
+  hasChevron?: boolean;
+  /** Disables the row, and replaces its subtitle. */
+  disabledReason?: string | null;
+}
+
+function ActionTouchable({ onPress, ...touchableProps }: TouchableProps): ReactNode {
+  const action = useAction(onPress);
+  return <Touchable {...touchableProps} onPress={action.run} />;
+}
+
+export function Row({
+  title,
+  subtitle,
+  icon,
+  tone,
+  leading,
+  value,
+  trailing,
+  onPress,
+  hasChevron,
+  disabledReason,
+  ...accessibilityProps
+}: RowProps): ReactNode {
+  const isDisabled = Boolean(disabledReason);
+  const detail = disabledReason || subtitle;
+  const titleColor = tone === 'danger' ? 'danger' : 'text';
+  const showsChevron = !isDisabled && (hasChevron ?? (onPress !== undefined && !trailing));
+  const content = (
+    <>
+      {icon && <IconTile name={icon} tone={isDisabled ? 'neutral' : tone} />}
+      {leading}
+      <View style={styles.texts}>
+        <Text variant="medium" color={isDisabled ? 'muted' : titleColor} numberOfLines={2}>
+          {title}
+        </Text>
+        {detail ? (
+          <Text variant="small" color="muted" numberOfLines={4}>
+            {detail}
+          </Text>
+        ) : null}
+      </View>
+      {value ? (
+        <Text variant="small" color="muted" align="right" numberOfLines={2} style={styles.value}>
+          {value}
+        </Text>
+      ) : null}
+      {trailing}
+      {showsChevron && <Icon name="chevron-forward" size={16} color="muted" />}
+    </>
+  );
+
+  if (!onPress)
+    return (
+      <View {...accessibilityProps} style={styles.row}>
+        {content}
+      </View>
+    );
+  return (
+    <ActionTouchable
+      {...accessibilityProps}
+      disabled={isDisabled}
+      onPress={onPress}
+      style={styles.row}
+    >
+      {content}
+    </ActionTouchable>
+  );
+}
+
+interface RowGroupProps {
+  title?: string;
+  trailing?: ReactNode;
+  footnote?: string;
+  children: ReactNode;
+}
+
+/** A card with a divider between its children, under an optional heading. */
+export function RowGroup({ children, ...sectionProps }: RowGroupProps): ReactNode {
+  return (
+    <Section {...sectionProps}>
+      <Card isFlush>
+        {Children.toArray(children)
+          .filter(isValidElement)
+          .map((child, index) => (
+            <Fragment key={child.key}>
+              {index > 0 && <Divider />}
+              {child}
+            </Fragment>
+          ))}
+      </Card>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: 56,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: 10,
+  },
+  texts: { flex: 1 },
+  value: { maxWidth: '45%' },
+});

@@ -1,0 +1,33 @@
+import { StyleSheet, View } from 'react-native';
+
+import { radius, spacing } from '@/theme/metrics';
+import { useColors } from '@/theme/use-colors';
+
+import { Text } from './text';
+
+import type { Tone } from '@/theme/colors';
+import type { ReactNode } from 'react';
+
+export function StatusPill({ label, tone }: { label: string; tone: Tone }): ReactNode {
+  const backgroundColor = useColors()[`${tone}Tint`];
+  return (
+    <View style={styles.container}>
+      <View style={[styles.pill, { backgroundColor }]}>
+        <Text variant="tag" color={tone}>
+          {label}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Keeps the pill at its own width in a column that stretches its children.
+  container: { flexDirection: 'row' },
+  pill: {
+    flexShrink: 1,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: 3,
+    borderRadius: radius.pill,
+  },
+});

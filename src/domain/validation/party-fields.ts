@@ -1,0 +1,21 @@
+import { z } from 'zod';
+
+import { countrySchema } from '../records/fields';
+import { createEmailField, createRequiredTextField, createTextField } from './text-fields';
+
+/** The form fields of a business or a client. They parse to a `Party`. */
+export function createPartyFields(nameRequiredMessage: string) {
+  return z.object({
+    name: createRequiredTextField(nameRequiredMessage),
+    address: z.object({
+      street: createTextField(),
+      postcode: createTextField(),
+      city: createTextField(),
+      country: countrySchema,
+    }),
+    email: createEmailField(),
+    phone: createTextField(),
+    taxId: createTextField(),
+    vatId: createTextField(),
+  });
+}

@@ -1,0 +1,78 @@
+import { StyleSheet, View } from 'react-native';
+import { Badge } from 'react-native-paper';
+
+import { Icon, type IconName } from '@/components/icon';
+import { Text } from '@/components/text';
+import { Touchable } from '@/components/touchable';
+import { radius } from '@/theme/metrics';
+import { fontFamilies } from '@/theme/typography';
+
+import type { ReactNode } from 'react';
+
+const MAX_BADGE_COUNT = 99;
+
+interface TabButtonProps {
+  label: string;
+  icon: IconName;
+  isSelected: boolean;
+  overdueCount?: number;
+  onPress(): void;
+}
+
+export function TabButton({
+  label,
+  icon,
+  isSelected,
+  overdueCount = 0,
+  onPress,
+}: TabButtonProps): ReactNode {
+  const color = isSelected ? 'accent' : 'muted';
+  return (
+    <Touchable
+      role="tab"
+      aria-selected={isSelected}
+      aria-label={overdueCount > 0 ? `${label}, ${overdueCount} overdue` : label}
+      onPress={onPress}
+      style={styles.tab}
+    >
+      <View>
+        <Icon name={icon} size={24} color={color} />
+        {overdueCount > 0 && (
+          <Badge size={18} allowFontScaling={false} style={styles.badge}>
+            {overdueCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : overdueCount}
+          </Badge>
+        )}
+      </View>
+      <Text
+        variant="label"
+        color={color}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        maxFontSizeMultiplier={1.3}
+        style={styles.label}
+      >
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  tab: {
+    flex: 1,
+    minHeight: 58,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+    borderRadius: radius.control,
+  },
+  label: { fontSize: 11, lineHeight: 14 },
+  badge: {
+    position: 'absolute',
+    top: -3,
+    left: 15,
+    maxWidth: 40,
+    fontFamily: fontFamilies.semiBold,
+    fontSize: 11,
+  },
+});

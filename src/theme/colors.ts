@@ -1,0 +1,93 @@
+const palette = {
+  white: '#FFFFFF',
+  slate50: '#F4F6F8',
+  slate100: '#E9EDF2',
+  slate200: '#DFE4EB',
+  slate300: '#BCC5D2',
+  slate400: '#9AA7BB',
+  slate500: '#7A879B',
+  slate600: '#566377',
+  slate700: '#3A4860',
+  slate750: '#243049',
+  slate800: '#1C263B',
+  slate850: '#121A2B',
+  slate900: '#0C1220',
+  slate950: '#070B14',
+  blue100: '#E3EEFC',
+  blue400: '#4BA3F4',
+  blue600: '#1563C7',
+  blue900: '#122B4A',
+  green100: '#DFF5E7',
+  green400: '#55D08A',
+  green700: '#136C3A',
+  green900: '#10301F',
+  amber100: '#FDF0D5',
+  amber400: '#F5B94A',
+  amber700: '#875200',
+  amber900: '#35280D',
+  red100: '#FDE8E7',
+  red400: '#FF8580',
+  red700: '#BB2420',
+  red900: '#3C181B',
+};
+
+export const lightColors = {
+  page: palette.slate50,
+  card: palette.white,
+  /** The selected segment of a control whose track is `neutralTint`. */
+  raised: palette.white,
+  border: palette.slate200,
+  inputBorder: palette.slate300,
+  switchTrack: palette.slate500,
+  switchThumb: palette.white,
+  /** The background of printed content, such as a logo. White in both themes. */
+  paper: palette.white,
+  text: palette.slate900,
+  muted: palette.slate600,
+  accent: palette.blue600,
+  accentTint: palette.blue100,
+  /** Text on a fill of `accent` or another tone. */
+  onAccent: palette.white,
+  neutral: palette.slate600,
+  neutralTint: palette.slate100,
+  success: palette.green700,
+  successTint: palette.green100,
+  warning: palette.amber700,
+  warningTint: palette.amber100,
+  danger: palette.red700,
+  dangerTint: palette.red100,
+  pressed: 'rgba(12, 18, 32, 0.1)',
+  backdrop: 'rgba(7, 11, 20, 0.5)',
+};
+
+export type Colors = typeof lightColors;
+export type ColorName = keyof Colors;
+
+/** A meaning that has a foreground colour and a `${tone}Tint` background. */
+export type Tone = 'neutral' | 'accent' | 'success' | 'warning' | 'danger';
+
+export const darkColors: Colors = {
+  page: palette.slate950,
+  card: palette.slate850,
+  raised: palette.slate700,
+  border: palette.slate750,
+  inputBorder: palette.slate700,
+  switchTrack: palette.slate600,
+  switchThumb: palette.white,
+  paper: palette.white,
+  text: palette.slate50,
+  muted: palette.slate400,
+  accent: palette.blue400,
+  accentTint: palette.blue900,
+  onAccent: palette.slate950,
+  neutral: palette.slate400,
+  neutralTint: palette.slate800,
+  success: palette.green400,
+  successTint: palette.green900,
+  warning: palette.amber400,
+  warningTint: palette.amber900,
+  danger: palette.red400,
+  dangerTint: palette.red900,
+  pressed: 'rgba(244, 246, 248, 0.14)',
+  backdrop: 'rgba(0, 0, 0, 0.7)',
+};
