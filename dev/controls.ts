@@ -1,0 +1,32 @@
+import { sql } from 'drizzle-orm';
+
+import { saveRecordsByEntity, type RecordsByEntity } from './seed';
+import { setNow } from './stand-ins/clock';
+import { setFailure } from './stand-ins/failures';
+
+import type { Lifecycle } from '@/services/lifecycle';
+import type { Runtime } from '@/services/runtime';
+import type { FileContent } from '@/services/services';
+
+/** Defines `billwren`, the object that the browser's console and the browser tests use. */
+export function installConsoleControls({ bootStore, eraseLocalData }: Lifecycle): void {
+  function getRuntime(): Runtime {
+    const state = bootStore.getState();
+    if (state.status !== 'ready') throw new Error(`The boot status is ${state.status}, not ready`);
+    return state.runtime;
+  }
+
+  const controls = {
+    setNow,
+    setFailure,
+    eraseLocalData,
+    getRuntime,
+    getBootStatus: () => bootStore.getState().status,
+    saveRecords: (records: RecordsByEntity) =>
+      getRuntime().store.write((tx) => saveRecordsByEntity(tx, records)),
+    saveFile: (file: FileContent) => getRuntime().files.saveFile(file),
+    executeSql: (statement: string) =>
+      getRuntime().store.read((db) => db.values(sql.raw(statement))),
+  };
+  Object.assign(window, { billwren: controls });
+}

@@ -1,0 +1,39 @@
+import { defineConfig } from '@playwright/test';
+
+import { getDevUrl } from './dev/ports';
+import { findChromium } from './dev/printer/find-chromium';
+
+const usesDevServer = Boolean(process.env.E2E_DEV_SERVER);
+// The tests' own servers default to other ports than `npm run dev`, so both can run at once.
+if (!usesDevServer) process.env.DEV_PORT ??= '8091';
+
+const webServers = [
+  {
+    command: 'npx expo export --platform web && npx tsx ../test/e2e/support/serve-web-build.ts',
+    cwd: 'dev',
+    env: { EXPO_OFFLINE: '1' },
+    url: getDevUrl('app'),
+    timeout: 600_000,
+  },
+  { command: 'npx tsx dev/printer/main.ts', url: `${getDevUrl('printer')}/health` },
+];
+
+export default defineConfig({
+  testDir: 'test/e2e',
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  workers: usesDevServer ? 1 : 2,
+  reporter: 'list',
+  timeout: 120_000,
+  expect: { timeout: 15_000 },
+  webServer: usesDevServer ? undefined : webServers,
+  use: {
+    baseURL: getDevUrl('app'),
+    launchOptions: { executablePath: findChromium() },
+    viewport: { width: 390, height: 844 },
+    locale: 'en-US',
+    timezoneId: 'Europe/Berlin',
+    actionTimeout: 20_000,
+    screenshot: 'only-on-failure',
+  },
+});
