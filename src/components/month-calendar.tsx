@@ -1,4 +1,5 @@
 import { useCalendars } from 'expo-localization';
+import { createContext, use, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Calendar } from 'react-native-calendars';
 
@@ -13,7 +14,6 @@ import { IconButton } from './icon-button';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
-import { createContext, use, type ReactNode } from 'react';
 
 const REFERENCE_SUNDAY = '2023-01-01';
 const LONG_DATE = { day: 'numeric', month: 'long', year: 'numeric' } as const;

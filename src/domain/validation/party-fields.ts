@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
-import { countrySchema } from '../records/fields';
 import { createEmailField, createRequiredTextField, createTextField } from './text-fields';
+import { countrySchema } from '../records/fields';
 
 /** The form fields of a business or a client. They parse to a `Party`. */
 export function createPartyFields(nameRequiredMessage: string) {
