@@ -1,4 +1,4 @@
-import { getTaxLabel } from '../countries';
+import { getCountry, getTaxLabel } from '../countries';
 
 import type { Language, TaxTreatment } from '../records/fields';
 import type { Profile } from '../records/profile';
@@ -21,13 +21,6 @@ export function resolveTaxTreatment(
   return taxMode === 'exempt' ? 'exempt' : (requestedTreatment ?? 'standard');
 }
 
-function getDefaultExemptionNote(country: string, language: Language): string {
-  const statute = country === 'DE' ? ' (§ 19 UStG)' : '';
-  return language === 'de'
-    ? `Für diese Leistung gilt die Steuerbefreiung für Kleinunternehmer${statute}.`
-    : `No ${getTaxLabel(country, 'middle')} is charged under the small-business exemption${statute}.`;
-}
-
 /** Returns the note that a document prints for `treatment`; empty for the standard one. */
 export function getTaxNote(
   treatment: TaxTreatment,
@@ -39,7 +32,7 @@ export function getTaxNote(
     case 'standard':
       return '';
     case 'exempt':
-      return profile.exemptionNote.trim() || getDefaultExemptionNote(country, language);
+      return profile.exemptionNote.trim() || getCountry(country).exemptionNote;
     case 'reverse_charge': {
       if (language === 'de') return `${GERMAN_REVERSE_CHARGE_TERM} (Reverse Charge).`;
       const germanTerm = country === 'DE' ? ` (${GERMAN_REVERSE_CHARGE_TERM})` : '';
