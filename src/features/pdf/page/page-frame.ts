@@ -39,7 +39,7 @@ function buildFrameStyles({ title, language, style }: PageContent): string {
   const { top, right, bottom, left } = PAGE_MARGINS_PT;
   const margins = `${top}pt ${right}pt ${bottom}pt ${left}pt`;
   const marginBox =
-    'padding: 10pt var(--inset) 0; vertical-align: top; font: 7pt var(--font-family); color: var(--muted);';
+    'padding: 8pt var(--inset) 0; vertical-align: top; font: 7pt var(--font-family); color: var(--muted);';
   return `
     :root {
       --ink: #14181f; --muted: #5b6370; --rule: #dcdfe4;

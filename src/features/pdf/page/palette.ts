@@ -7,6 +7,8 @@ const WHITE = '#ffffff';
 const BLACK = '#000000';
 const DARKEN_STEP = 0.02;
 
+export const PAPER_COLOR = WHITE;
+
 /** Colours derived from one accent. Every text colour meets WCAG AA on its background. */
 export interface Palette {
   /** The accent as chosen, for filled areas. */

@@ -8,7 +8,7 @@ const PAPER_SIZES_PT: Record<PaperSize, Size> = {
   letter: { width: 612, height: 792 },
 };
 
-export const PAGE_MARGINS_PT: PrintJob['marginsPt'] = { top: 36, right: 36, bottom: 44, left: 36 };
+export const PAGE_MARGINS_PT: PrintJob['marginsPt'] = { top: 36, right: 36, bottom: 38, left: 36 };
 
 export interface Size {
   width: number;

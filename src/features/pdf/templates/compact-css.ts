@@ -1,8 +1,8 @@
 /** Small type, a shallow header and striped rows, for documents with many lines. */
 export const COMPACT_CSS = `
   :root {
-    --inset: 8pt; --side-width: 220pt; --row-padding: 2.75pt; --row-inset: 8pt;
-    --section-gap: 10pt; --footer-height: 44pt;
+    --inset: 8pt; --side-width: 200pt; --row-padding: 2.25pt; --row-inset: 8pt;
+    --section-gap: 10pt; --footer-height: 38pt;
   }
   body { font-size: 8.25pt; line-height: 1.42; }
   header {
@@ -32,11 +32,8 @@ export const COMPACT_CSS = `
   .total { margin: 0 calc(-1 * var(--inset)); padding: 4pt var(--inset); background: var(--tint); color: var(--accent); }
   .tax-note { margin-top: 8pt; }
   figure { gap: 0; margin-right: -6pt; }
-  figure svg { width: 76pt; height: 76pt; }
-  main { padding-bottom: 8pt; }
-  footer { flex-wrap: wrap; justify-content: space-between; gap: 0 14pt; padding-top: 5pt; font-size: 7pt; }
-  footer > div { flex: initial; }
-  footer h3 { display: none; }
+  figure svg { width: 74pt; height: 74pt; }
+  footer { flex-wrap: wrap; padding-top: 5pt; font-size: 7pt; }
   footer p { display: inline; }
   footer p + p::before { content: ' · '; }
 `;

@@ -1,9 +1,9 @@
-import { renderDefinitionList, renderTextLines } from './markup-helpers';
+import { isLongText, renderDefinitionList, renderTextLines } from './markup-helpers';
 import { renderQrCode } from './qr-code';
 import { renderTable } from './table-markup';
 import { html, renderUserText, type Html } from '../page/html';
 
-import type { DocumentView } from '../view/document-view';
+import type { DocumentView, PartyView } from '../view/document-view';
 import type { PaymentView } from '../view/payment-view';
 import type { TotalsView } from '../view/totals-view';
 import type { Wording } from '../view/wording';
@@ -42,21 +42,29 @@ function renderHeader(view: DocumentView, logoUri: string | null): Html {
   </header>`;
 }
 
-function renderTotals({ subtotals, total, conversions, taxNote }: TotalsView): Html {
-  return html`<section class="summary">
-    <div class="totals">
-      ${renderDefinitionList('subtotals', subtotals)} ${renderDefinitionList('total', [total])}
-      ${renderDefinitionList('conversions', conversions)}
-    </div>
-    ${taxNote && html`<p class="tax-note">${renderUserText(taxNote)}</p>`}
-  </section>`;
-}
-
-function renderNotes(notes: string, wording: Wording): Html {
-  return html`<section class="notes">
+function renderNotes({ notes, wording }: DocumentView): Html | null {
+  if (notes === '') return null;
+  return html`<div class="notes">
     <h2>${wording.notes}</h2>
     <p>${renderUserText(notes)}</p>
-  </section>`;
+  </div>`;
+}
+
+/** Renders the totals, with short notes beside them and long notes below. */
+function renderSummary(view: DocumentView, totals: TotalsView): Html {
+  const { subtotals, total, conversions, taxNote } = totals;
+  const hasLongNotes = isLongText(view.notes);
+  const lists = [
+    renderDefinitionList('subtotals', subtotals),
+    renderDefinitionList('total', [total]),
+    renderDefinitionList('conversions', conversions),
+  ];
+  return html`<section class="summary">
+      ${!hasLongNotes && renderNotes(view)}
+      <div class="totals">${lists}</div>
+    </section>
+    ${taxNote && html`<p class="tax-note">${renderUserText(taxNote)}</p>`}
+    ${hasLongNotes && renderNotes(view)}`;
 }
 
 function renderPayment(payment: PaymentView, wording: Wording): Html {
@@ -85,32 +93,25 @@ function renderSignature(wording: Wording): Html {
   </section>`;
 }
 
-function renderFooterColumn(heading: string, lines: string[]): Html | null {
-  if (lines.length === 0) return null;
-  return html`<div>
-    <h3>${heading}</h3>
-    ${renderTextLines(lines)}
-  </div>`;
+function renderFooter({ addressLines, contactLines, taxLines }: PartyView): Html {
+  const columns = [addressLines, contactLines, taxLines]
+    .filter((lines) => lines.length > 0)
+    .map((lines) => html`<div>${renderTextLines(lines)}</div>`);
+  return html`<footer>${columns}</footer>`;
 }
 
 /** Renders the one structure that every template styles. */
 export function renderDocumentBody(view: DocumentView, logoUri: string | null): Html {
-  const { wording, seller, introduction, totals, notes, payment } = view;
+  const { wording, seller, introduction, totals, payment } = view;
   const sections = [
     view.isDraft && html`<div class="watermark" aria-hidden="true">${wording.draft}</div>`,
     renderHeader(view, logoUri),
     introduction && html`<p class="introduction">${renderUserText(introduction)}</p>`,
     renderTable(view.table),
-    totals && renderTotals(totals),
-    notes && renderNotes(notes, wording),
+    totals ? renderSummary(view, totals) : renderNotes(view),
     payment && renderPayment(payment, wording),
     view.hasSignature && renderSignature(wording),
   ];
-  const footerColumns = [
-    renderFooterColumn(wording.address, seller.addressLines),
-    renderFooterColumn(wording.contact, seller.contactLines),
-    renderFooterColumn(wording.taxDetails, seller.taxLines),
-  ];
   return html`<main>${sections}</main>
-    <footer>${footerColumns}</footer>`;
+    ${renderFooter(seller)}`;
 }

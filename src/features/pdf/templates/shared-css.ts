@@ -4,7 +4,8 @@
  * single page.
  */
 export const SHARED_CSS = `
-  main { min-height: calc(var(--page-height) - var(--footer-height, 68pt)); padding-bottom: 16pt; }
+  :root { --side-width: 205pt; --column-gap: 14pt; --row-inset: 0pt; --footer-height: 56pt; }
+  main { min-height: calc(var(--page-height) - var(--footer-height)); }
   h2, th { font-size: 7.5pt; color: var(--accent); }
   h2 { margin-bottom: 3pt; }
   dt { color: var(--muted); }
@@ -13,10 +14,10 @@ export const SHARED_CSS = `
   .brand { grid-area: brand; display: flex; justify-content: space-between; align-items: center; gap: 24pt; }
   .seller strong { display: block; line-height: 1.25; letter-spacing: -0.015em; }
   .seller p { margin-top: 2pt; font-size: 8pt; }
-  .logo { flex: none; max-width: 170pt; max-height: 60pt; }
+  .logo { flex: none; max-width: 170pt; max-height: 58pt; object-fit: contain; }
   .headline { grid-area: headline; display: flex; flex-wrap: wrap; justify-content: space-between; gap: 6pt 24pt; }
   h1, .headline-total strong { line-height: 1.2; letter-spacing: -0.022em; }
-  .document-number { font-weight: 400; }
+  .document-number { display: inline-block; font-weight: 400; }
   .headline-total { margin-left: auto; text-align: right; }
   .recipient { grid-area: recipient; }
   .tax-ids { margin-top: 3pt; font-size: 8pt; color: var(--muted); }
@@ -26,31 +27,34 @@ export const SHARED_CSS = `
   .facts dd { text-align: right; }
   .introduction { max-width: 430pt; margin-bottom: 18pt; font-size: 1.06em; }
 
-  .lines th, .lines td { padding: var(--row-padding) 0 var(--row-padding) 14pt; }
+  .lines { width: calc(100% + 2 * var(--row-inset)); margin: 0 calc(-1 * var(--row-inset)); }
+  .lines th, .lines td { padding: var(--row-padding) 0 var(--row-padding) var(--column-gap); }
+  .lines.dense { --column-gap: 7pt; font-size: 7.5pt; }
   .lines th { white-space: nowrap; }
-  .lines tr > :first-child { padding-left: var(--row-inset, 0); }
-  .lines tr > :last-child { padding-right: var(--row-inset, 0); }
-  .lines { width: calc(100% + 2 * var(--row-inset, 0pt)); margin: 0 calc(-1 * var(--row-inset, 0pt)); }
+  .lines tr > :first-child { padding-left: var(--row-inset); }
+  .lines tr > :last-child { padding-right: var(--row-inset); }
   .lines .breakable { break-inside: auto; }
   .lines .position, .lines .quantity { white-space: nowrap; font-variant-numeric: tabular-nums; }
   .lines .description { width: 100%; padding-left: 8pt; }
+  .lines .date { padding-right: 30pt; white-space: nowrap; }
   .lines .quantity { text-align: right; }
   .lines .unit { padding-left: 3pt; }
   .lines .unit p { width: max-content; max-width: 62pt; }
   td.position, td.unit, .details { color: var(--muted); }
   .details { font-size: 0.92em; }
 
-  .summary { padding-top: 8pt; break-before: avoid; break-inside: avoid; }
-  .totals { width: fit-content; min-width: var(--side-width); margin-left: auto; }
+  .summary { display: flex; gap: 28pt; padding-top: 7pt; break-before: avoid; break-inside: avoid; }
+  .totals { flex: none; min-width: var(--side-width); margin-left: auto; }
   .totals dd { white-space: nowrap; }
-  .subtotals { margin-bottom: 6pt; line-height: 1.85; }
+  .subtotals { margin-bottom: 5pt; line-height: 1.7; }
   .subtotals dd { font-variant-numeric: tabular-nums; }
   .total { font-weight: 600; }
   .total dt { color: inherit; }
   .total dd { font-size: 1.45em; letter-spacing: -0.015em; }
   .conversions { margin-top: 6pt; font-size: 8pt; color: var(--muted); }
-  .tax-note { margin-top: 14pt; }
+  .tax-note { margin-top: 12pt; break-before: avoid; }
   .notes { max-width: 430pt; margin-top: var(--section-gap); }
+  .summary .notes { margin-top: 2pt; }
 
   .payment { display: flex; align-items: center; gap: 16pt; margin-top: var(--section-gap); break-inside: avoid; }
   .payment-text { flex: 1; }
@@ -60,7 +64,7 @@ export const SHARED_CSS = `
   .bank-details dt { padding-right: 12pt; white-space: nowrap; }
   .other-details { margin-top: 4pt; }
   figure { display: flex; align-items: center; gap: 6pt; }
-  figure svg { width: 84pt; height: 84pt; }
+  figure svg { width: 80pt; height: 80pt; }
   figcaption { width: 56pt; font-size: 7pt; line-height: 1.35; text-align: right; color: var(--muted); }
 
   .signature { padding-top: 30pt; break-before: avoid; break-inside: avoid; }
@@ -68,11 +72,11 @@ export const SHARED_CSS = `
   .signature p { padding-top: 3pt; border-top: 0.75pt solid var(--muted); font-size: 7.5pt; color: var(--muted); }
 
   footer {
-    display: flex; gap: 18pt; padding-top: 8pt; border-top: 0.75pt solid var(--rule);
+    display: flex; justify-content: space-between; gap: 0 18pt;
+    margin-top: 10pt; padding-top: 8pt; border-top: 0.75pt solid var(--rule);
     font-size: 7.5pt; color: var(--muted); break-before: avoid; break-inside: avoid;
   }
-  footer > div { flex: 1; }
-  footer h3 { color: var(--ink); }
+  footer > div + div:last-child { text-align: right; }
   footer:empty { display: none; }
 
   .watermark {

@@ -1,13 +1,20 @@
+import { sumBy } from '@/domain/decimal';
+
+import { isLongText } from './markup-helpers';
 import { html, renderUserText, type Html } from '../page/html';
 
 import type { TableCell, TableView } from '../view/table-view';
 
-// A row past either limit may split across pages. Kept whole, it could leave most of one blank.
-const MAX_UNBROKEN_LINE_COUNT = 8;
-const MAX_UNBROKEN_LENGTH = 400;
+// Past this many characters across the other columns, too little width remains for descriptions.
+const MAX_FIGURE_LENGTH = 48;
 
-function isLongText({ text }: TableCell): boolean {
-  return text.length > MAX_UNBROKEN_LENGTH || text.split('\n').length > MAX_UNBROKEN_LINE_COUNT;
+/** Returns the sum of the longest text of every column other than the description. */
+function measureFigureLength({ headings, rows }: TableView): number {
+  const columns = headings.map((heading, index) => [heading, ...rows.map((row) => row[index])]);
+  return sumBy(
+    columns.filter(([heading]) => heading?.kind !== 'description'),
+    (cells) => Math.max(...cells.map((cell) => cell?.text.length ?? 0)),
+  );
 }
 
 /** Prints the first line as the item's name, and any further lines as its details. */
@@ -26,13 +33,16 @@ function renderCell({ kind, text }: TableCell): Html {
 }
 
 function renderRow(cells: TableCell[]): Html {
-  return html`<tr class="${cells.some(isLongText) && 'breakable'}">
+  const isBreakable = cells.some(({ text }) => isLongText(text));
+  return html`<tr class="${isBreakable && 'breakable'}">
     ${cells.map(renderCell)}
   </tr>`;
 }
 
-export function renderTable({ headings, rows }: TableView): Html {
-  return html`<table class="lines">
+export function renderTable(table: TableView): Html {
+  const { headings, rows } = table;
+  const isDense = measureFigureLength(table) > MAX_FIGURE_LENGTH;
+  return html`<table class="lines ${isDense && 'dense'}">
     <thead>
       <tr>
         ${headings.map(({ kind, text }) => html`<th class="${kind}">${text}</th>`)}

@@ -3,14 +3,11 @@ import { collectLabelledValues, type LabelledValue } from './labelled-value';
 import type { DocumentLocale } from './document-locale';
 import type { FinalisedDocument } from '@/domain/records/document';
 
-/** Countries whose invoices must state the supply date even when it is the issue date. */
-const SUPPLY_DATE_COUNTRIES = ['AT', 'DE'];
-
 type Fact = [label: string, value: string | null];
 
 function buildSupplyFact(document: FinalisedDocument, locale: DocumentLocale): Fact {
   const { wording, formatDate } = locale;
-  const { type, issueDate, supplyDate, supplyEndDate, snapshot } = document;
+  const { type, supplyDate, supplyEndDate } = document;
   const isDelivery = type === 'delivery_note';
   if (supplyDate && supplyEndDate && supplyEndDate !== supplyDate) {
     return [
@@ -18,10 +15,10 @@ function buildSupplyFact(document: FinalisedDocument, locale: DocumentLocale): F
       `${formatDate(supplyDate)} – ${formatDate(supplyEndDate)}`,
     ];
   }
-  const isRequired =
-    type === 'invoice' && SUPPLY_DATE_COUNTRIES.includes(snapshot.seller.address.country);
-  const date = supplyDate ?? (isRequired ? issueDate : null);
-  return [isDelivery ? wording.deliveryDate : wording.supplyDate, date && formatDate(date)];
+  return [
+    isDelivery ? wording.deliveryDate : wording.supplyDate,
+    supplyDate && formatDate(supplyDate),
+  ];
 }
 
 function buildSourceFacts({ type, snapshot }: FinalisedDocument, locale: DocumentLocale): Fact[] {

@@ -6,7 +6,7 @@ import type { DocumentLocale } from './document-locale';
 import type { FinalisedDocument, Line, Snapshot } from '@/domain/records/document';
 
 /** Selects a column's alignment and width, and is its CSS class. */
-export type ColumnKind = 'position' | 'description' | 'quantity' | 'unit' | 'number';
+export type ColumnKind = 'position' | 'description' | 'quantity' | 'unit' | 'date' | 'number';
 
 export interface TableCell {
   kind: ColumnKind;
@@ -55,8 +55,8 @@ function buildReminderTable(invoice: Snapshot['source'], locale: DocumentLocale)
   const { wording, formatDate, formatMoney } = locale;
   return buildTable(invoice ? [invoice] : [], [
     ['description', wording.titles.invoice, ({ number }) => number],
-    ['number', wording.invoiceDate, ({ issueDate }) => formatDate(issueDate)],
-    ['number', wording.dueDate, ({ dueDate }) => (dueDate ? formatDate(dueDate) : '')],
+    ['date', wording.invoiceDate, ({ issueDate }) => formatDate(issueDate)],
+    ['date', wording.dueDate, ({ dueDate }) => (dueDate ? formatDate(dueDate) : '')],
     ['number', wording.invoiceTotal, ({ grossMinor }) => formatMoney(grossMinor)],
   ]);
 }

@@ -62,10 +62,14 @@ function buildConversions(document: FinalisedDocument, locale: DocumentLocale): 
   ];
 }
 
-/** Appends the currency code for a client abroad, to whom a symbol such as $ is ambiguous. */
-function labelTotal(label: string, { currency, snapshot }: FinalisedDocument): string {
+/** Names the currency for a client abroad, to whom a symbol such as $ is ambiguous. */
+function buildTotal(label: string, value: string, document: FinalisedDocument): LabelledValue {
+  const { currency, snapshot } = document;
   const isDomestic = snapshot.seller.address.country === snapshot.client.address.country;
-  return isDomestic ? label : `${label} (${currency})`;
+  return {
+    label: isDomestic || value.includes(currency) ? label : `${label} (${currency})`,
+    value,
+  };
 }
 
 /** Returns null for a delivery note, which has no amounts. */
@@ -83,14 +87,14 @@ export function buildTotalsView(
       subtotals: collectLabelledValues([
         [wording.settledAmount, settledMinor > 0 && formatMoney(-settledMinor)],
       ]),
-      total: { label: labelTotal(wording.openAmount, document), value: formatMoney(openMinor) },
+      total: buildTotal(wording.openAmount, formatMoney(openMinor), document),
       conversions: [],
       taxNote: '',
     };
   }
   return {
     subtotals: buildSubtotals(document, locale),
-    total: { label: labelTotal(wording.total, document), value: formatMoney(document.grossMinor) },
+    total: buildTotal(wording.total, formatMoney(document.grossMinor), document),
     conversions: buildConversions(document, locale),
     taxNote: snapshot.taxNote,
   };

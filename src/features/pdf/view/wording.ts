@@ -13,6 +13,8 @@ const ENGLISH = {
   secondReminder: 'Second reminder',
   finalReminder: 'Final reminder',
   draft: 'Draft',
+  clientPlaceholder: 'Your client',
+  linePlaceholder: 'Your product or service',
   recipientLabels: {
     invoice: 'Billed to',
     estimate: 'Prepared for',
@@ -21,9 +23,6 @@ const ENGLISH = {
     cancellation: 'Issued to',
   } satisfies Record<DocumentType, string>,
 
-  address: 'Address',
-  contact: 'Contact',
-  taxDetails: 'Tax details',
   taxId: 'Tax ID',
   vatId: 'VAT ID',
 
@@ -84,6 +83,8 @@ const GERMAN: Wording = {
   secondReminder: 'Zweite Mahnung',
   finalReminder: 'Letzte Mahnung',
   draft: 'Entwurf',
+  clientPlaceholder: 'Ihr Kunde',
+  linePlaceholder: 'Ihr Produkt oder Ihre Leistung',
   recipientLabels: {
     invoice: 'Rechnung an',
     estimate: 'Angebot für',
@@ -92,9 +93,6 @@ const GERMAN: Wording = {
     cancellation: 'An',
   },
 
-  address: 'Anschrift',
-  contact: 'Kontakt',
-  taxDetails: 'Steuerangaben',
   taxId: 'Steuernummer',
   vatId: 'USt-IdNr.',
 
