@@ -1,6 +1,6 @@
 import { getTaxYear, getTaxYearRange, type DateRange, type IsoDate } from '../dates';
 
-const CALENDAR_YEAR_START = '01-01';
+export const CALENDAR_YEAR_START = '01-01';
 
 /** The part of a date range that lies in one tax year. */
 export interface TaxYearSlice extends DateRange {

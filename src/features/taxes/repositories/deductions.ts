@@ -1,4 +1,4 @@
-import { between, count, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { between, sql, type SQL } from 'drizzle-orm';
 
 import { getTaxYearRange, type DateRange, type IsoDate } from '@/domain/dates';
 import {
@@ -12,9 +12,11 @@ import { homeOfficeDays, trips } from '@/storage/schema/books';
 
 import { loadTaxContext, type TaxContext } from './tax-settings';
 
+import type { DistanceUnit } from '@/domain/records/fields';
 import type { TaxRates } from '@/domain/records/tax-settings';
 import type { Trip } from '@/domain/records/trip';
 import type { Database } from '@/storage/database';
+import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
 
 /** The deductions of a date range within one tax year. */
 export interface Deductions {
@@ -26,40 +28,50 @@ export interface Deductions {
   homeOfficeMinor: number;
 }
 
-function sumBefore(quantity: SQLWrapper, dateColumn: SQLWrapper, date: IsoDate): SQL<number> {
-  return sql<number>`coalesce(sum(${quantity}) filter (where ${dateColumn} < ${date}), 0)`;
+type QuantityUnit = DistanceUnit | 'day';
+
+/** A tax year's running total of one unit, before a slice and at its end. */
+interface RunningTotal {
+  sliceIndex: number;
+  unit: QuantityUnit;
+  opening: number;
+  closing: number;
 }
 
-async function getSliceDeductions(
+async function selectRunningTotals(
   db: Database,
-  { yearStartDate, startDate, endDate }: TaxYearSlice,
-  rates: TaxRates,
-): Promise<Deductions> {
-  const rows = await db
-    .select({
-      unit: sql<'km' | 'mi' | 'day'>`${trips.distanceUnit}`,
-      opening: sumBefore(trips.distanceE3, trips.date, startDate),
-      closing: sql<number>`sum(${trips.distanceE3})`,
-    })
-    .from(trips)
-    .where(between(trips.date, yearStartDate, endDate))
-    .groupBy(trips.distanceUnit)
-    .unionAll(
-      db
-        .select({
-          unit: sql<'day'>`'day'`,
-          opening: sumBefore(sql`1`, homeOfficeDays.id, startDate),
-          closing: count(),
-        })
-        .from(homeOfficeDays)
-        .where(between(homeOfficeDays.id, yearStartDate, endDate)),
-    );
+  slices: readonly TaxYearSlice[],
+): Promise<RunningTotal[]> {
+  const selectTotals = (
+    table: SQLiteTable,
+    date: SQLiteColumn,
+    unit: SQL,
+    quantity: SQL,
+  ): SQL => sql`
+    select slice.key, ${unit},
+      coalesce(sum(${quantity}) filter (where ${date} < slice.value ->> 'startDate'), 0),
+      sum(${quantity})
+    from json_each(${JSON.stringify(slices)}) as slice cross join ${table}
+    where ${date} between slice.value ->> 'yearStartDate' and slice.value ->> 'endDate'
+    group by 1, 2`;
+  const rows = await db.values<[number, QuantityUnit, number, number]>(sql`
+    ${selectTotals(trips, trips.date, sql`${trips.distanceUnit}`, sql`${trips.distanceE3}`)}
+    union all
+    ${selectTotals(homeOfficeDays, homeOfficeDays.id, sql`'day'`, sql`1`)}`);
+  return rows.map(([sliceIndex, unit, opening, closing]) => ({
+    sliceIndex,
+    unit,
+    opening,
+    closing,
+  }));
+}
 
+function calculateDeductions(totals: readonly RunningTotal[], rates: TaxRates): Deductions {
   const opening = { km: 0, mi: 0, day: 0 };
   const closing = { km: 0, mi: 0, day: 0 };
-  for (const row of rows) {
-    opening[row.unit] = row.opening;
-    closing[row.unit] = row.closing;
+  for (const total of totals) {
+    opening[total.unit] = total.opening;
+    closing[total.unit] = total.closing;
   }
   const { distanceUnit } = rates;
   return {
@@ -73,24 +85,27 @@ async function getSliceDeductions(
   };
 }
 
-/** Returns the deductions of `range`, with one item for each tax year that it touches. */
-export async function listDeductionsByYear(
+/** Adds the deductions to each of `slices`, with one statement for all of them. */
+export async function addDeductions<Slice extends TaxYearSlice>(
   db: Database,
   context: TaxContext,
-  range: DateRange,
-): Promise<Deductions[]> {
-  const deductions: Deductions[] = [];
-  for (const slice of splitByTaxYear(range, context.profile.taxYearStart)) {
-    deductions.push(await getSliceDeductions(db, slice, context.getSettings(slice.taxYear).rates));
-  }
-  return deductions;
+  slices: readonly Slice[],
+): Promise<(Slice & { deductions: Deductions })[]> {
+  const totals = await selectRunningTotals(db, slices);
+  return slices.map((slice, index) => ({
+    ...slice,
+    deductions: calculateDeductions(
+      totals.filter(({ sliceIndex }) => sliceIndex === index),
+      context.getSettings(slice.taxYear).rates,
+    ),
+  }));
 }
 
 export async function getYearDeductions(db: Database, taxYear: number): Promise<Deductions> {
   const { profile, getSettings } = await loadTaxContext(db);
   const range = getTaxYearRange(taxYear, profile.taxYearStart);
-  const slice = { ...range, taxYear, yearStartDate: range.startDate };
-  return getSliceDeductions(db, slice, getSettings(taxYear).rates);
+  const totals = await selectRunningTotals(db, splitByTaxYear(range, profile.taxYearStart));
+  return calculateDeductions(totals, getSettings(taxYear).rates);
 }
 
 export type TripDeduction = Trip & { deductionMinor: number };

@@ -1,0 +1,69 @@
+import { sumBy } from '../decimal';
+
+import type { IsoDate } from '../dates';
+import type { Expense, ExpenseCategory } from '../records/expense';
+import type { TaxTreatment } from '../records/fields';
+import type { Payment } from '../records/payment';
+import type { Profile } from '../records/profile';
+
+/**
+ * Sales are booked twice: under `paid` as money arrives, and under `invoiced` as documents are
+ * issued. Revenue always reads `paid`. VAT reads the account that the profile's basis names.
+ */
+export type LedgerAccount = Profile['vatBasis'] | 'expense';
+
+/** Plain `reverse_charge` is for a client in another EU country. */
+export type SalesCategory = TaxTreatment | 'domestic_reverse_charge' | 'non_eu_reverse_charge';
+export type CostCategory = ExpenseCategory | 'bank_fee';
+export type LedgerCategory = SalesCategory | CostCategory;
+
+export type LedgerSourceKind = Payment['kind'] | 'invoice' | 'cancellation' | 'expense';
+
+/** Amounts in the home currency. */
+export interface LedgerAmounts {
+  /** The revenue or the cost. */
+  netMinor: number;
+  /** The net that a VAT return reports. It excludes exchange gains and losses. */
+  taxableMinor: number;
+  vatMinor: number;
+}
+
+export interface LedgerTotal extends LedgerAmounts {
+  account: LedgerAccount;
+  category: LedgerCategory;
+  /** 0 on the expense account. */
+  vatRateE3: number;
+}
+
+/** What one record books to one account at one VAT rate. */
+export interface LedgerEntry extends LedgerTotal {
+  sourceKind: LedgerSourceKind;
+  /** The id of the payment, document or expense. */
+  sourceId: string;
+  /** The id of the invoice or expense whose entries are rebuilt together. */
+  groupId: string;
+  date: IsoDate;
+}
+
+export function createExpenseEntry(expense: Expense): LedgerEntry {
+  return {
+    account: 'expense',
+    sourceKind: 'expense',
+    sourceId: expense.id,
+    groupId: expense.id,
+    date: expense.date,
+    category: expense.category,
+    vatRateE3: 0,
+    netMinor: expense.netMinor,
+    taxableMinor: expense.isVatReclaimable ? expense.netMinor : 0,
+    vatMinor: expense.vatMinor,
+  };
+}
+
+export function sumAccount(
+  totals: readonly LedgerTotal[],
+  account: LedgerAccount,
+  amount: keyof LedgerAmounts,
+): number {
+  return sumBy(totals, (total) => (total.account === account ? total[amount] : 0));
+}

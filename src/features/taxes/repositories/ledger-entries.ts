@@ -1,0 +1,65 @@
+import { and, between, desc, eq, getTableColumns, sql } from 'drizzle-orm';
+
+import { selectPage, type Cursor, type Page } from '@/storage/paging';
+import { expenses } from '@/storage/schema/books';
+import { documents } from '@/storage/schema/documents';
+import { ledgerEntries } from '@/storage/schema/ledger';
+import { isAnyOf } from '@/storage/sql-helpers';
+
+import type { DateRange } from '@/domain/dates';
+import type { LedgerAccount, LedgerCategory, LedgerEntry } from '@/domain/tax/ledger';
+import type { Database } from '@/storage/database';
+
+export interface LedgerFilter extends DateRange {
+  account: LedgerAccount;
+  category?: LedgerCategory;
+  vatRateE3?: number;
+}
+
+export interface LedgerRow extends LedgerEntry {
+  /** The client's or the vendor's name. */
+  counterparty: string;
+  /** Null on an expense. */
+  invoiceNumber: string | null;
+}
+
+/** Returns a page of the entries behind a report's figure, newest first. */
+export function listLedgerRows(
+  db: Database,
+  filter: LedgerFilter,
+  cursor: Cursor,
+): Promise<Page<LedgerRow>> {
+  const query = db
+    .select({
+      ...getTableColumns(ledgerEntries),
+      counterparty: sql<string>`coalesce(${documents.snapshot} ->> '$.client.name', ${expenses.vendor})`,
+      invoiceNumber: documents.number,
+    })
+    .from(ledgerEntries)
+    .leftJoin(documents, eq(documents.id, ledgerEntries.groupId))
+    .leftJoin(expenses, eq(expenses.id, ledgerEntries.groupId));
+  return selectPage(query, {
+    where: and(
+      eq(ledgerEntries.account, filter.account),
+      between(ledgerEntries.date, filter.startDate, filter.endDate),
+      filter.category === undefined ? undefined : eq(ledgerEntries.category, filter.category),
+      filter.vatRateE3 === undefined ? undefined : eq(ledgerEntries.vatRateE3, filter.vatRateE3),
+    ),
+    sortColumns: [ledgerEntries.date, ledgerEntries.sourceId, ledgerEntries.vatRateE3],
+    direction: 'desc',
+    getSortKey: (row) => [row.date, row.sourceId, row.vatRateE3],
+    cursor,
+  });
+}
+
+/** Returns the entries of these invoices and of their payments, highest rate first. */
+export async function listInvoiceEntries(
+  db: Database,
+  invoiceIds: Iterable<string>,
+): Promise<LedgerEntry[]> {
+  return db
+    .select()
+    .from(ledgerEntries)
+    .where(isAnyOf(ledgerEntries.groupId, invoiceIds))
+    .orderBy(desc(ledgerEntries.vatRateE3));
+}

@@ -1,0 +1,104 @@
+import { getTaxYear, getTaxYearRange, type DateRange, type IsoDate } from '@/domain/dates';
+import { sumBy } from '@/domain/decimal';
+import { calculateProfitAndLoss, type ProfitAndLoss } from '@/domain/tax/profit-and-loss';
+import { calculateReserve, type Reserve, type ReserveInput } from '@/domain/tax/reserve';
+import { calculateVatReturn, type VatReturn } from '@/domain/tax/vat-return';
+
+import { addDeductions } from './deductions';
+import { addLedgerTotals } from './ledger-totals';
+import { listTaxPayments } from './tax-payments';
+import { loadTaxContext, type TaxContext } from './tax-settings';
+
+import type { Database } from '@/storage/database';
+
+const MAX_EARLIER_YEARS = 10;
+
+/** One tax year's reserve, with everything that it was worked out from. */
+export interface YearReserve extends Reserve {
+  taxYear: number;
+  /** From the year's first day to today, or to its last day once it has ended. */
+  range: DateRange;
+  input: ReserveInput;
+  profitAndLoss: ProfitAndLoss;
+  vatReturn: VatReturn;
+  /** Whether the year has an invoice, a payment, an expense or an opening profit. */
+  hasRecords: boolean;
+}
+
+export interface ReserveSummary {
+  currentYear: YearReserve;
+  /** Finished years whose tax is neither paid nor marked settled, newest first. */
+  unpaidYears: YearReserve[];
+  /** What to have set aside by today, for the current year and the unpaid ones. */
+  setAsideMinor: number;
+}
+
+/** Runs three statements, however many years are asked for. */
+async function listYearReserves(
+  db: Database,
+  context: TaxContext,
+  taxYears: readonly [number, ...number[]],
+  today: IsoDate,
+): Promise<[YearReserve, ...YearReserve[]]> {
+  const slices = taxYears.map((taxYear) => {
+    const yearRange = getTaxYearRange(taxYear, context.profile.taxYearStart);
+    const { startDate } = yearRange;
+    const endDate = today < yearRange.endDate ? today : yearRange.endDate;
+    return { taxYear, yearRange, yearStartDate: startDate, startDate, endDate };
+  });
+  const years = await addLedgerTotals(db, await addDeductions(db, context, slices));
+  const taxPayments = await listTaxPayments(db, taxYears);
+
+  const reserves = years.map(({ taxYear, yearRange, startDate, endDate, totals, deductions }) => {
+    const settings = context.getSettings(taxYear);
+    const profitAndLoss = calculateProfitAndLoss(totals, deductions);
+    const vatReturn = calculateVatReturn(totals, context.profile.vatBasis);
+    const input: ReserveInput = {
+      settings,
+      yearRange,
+      today,
+      recordedProfitMinor: profitAndLoss.profitMinor,
+      vatPayableMinor: vatReturn.payableMinor,
+      taxPayments: taxPayments.filter((payment) => payment.taxYear === taxYear),
+    };
+    return {
+      ...calculateReserve(input),
+      taxYear,
+      range: { startDate, endDate },
+      input,
+      profitAndLoss,
+      vatReturn,
+      hasRecords: totals.length > 0 || settings.openingProfitMinor !== 0,
+    } satisfies YearReserve;
+  });
+  return reserves as [YearReserve, ...YearReserve[]];
+}
+
+export async function getYearReserve(
+  db: Database,
+  taxYear: number,
+  today: IsoDate,
+): Promise<YearReserve> {
+  const [reserve] = await listYearReserves(db, await loadTaxContext(db), [taxYear], today);
+  return reserve;
+}
+
+export async function getReserveSummary(db: Database, today: IsoDate): Promise<ReserveSummary> {
+  const context = await loadTaxContext(db);
+  const taxYear = getTaxYear(today, context.profile.taxYearStart);
+  const unsettledYears = Array.from(
+    { length: MAX_EARLIER_YEARS },
+    (_, index) => taxYear - index - 1,
+  ).filter((year) => !context.getSettings(year).isSettled);
+
+  const [currentYear, ...earlierYears] = await listYearReserves(
+    db,
+    context,
+    [taxYear, ...unsettledYears],
+    today,
+  );
+  // A refund for a year that was kept in other books is no debt.
+  const unpaidYears = earlierYears.filter((year) => year.hasRecords && year.outstandingMinor > 0);
+  const setAsideMinor = sumBy([currentYear, ...unpaidYears], (year) => year.outstandingMinor);
+  return { currentYear, unpaidYears, setAsideMinor };
+}
