@@ -215,6 +215,34 @@ CREATE TABLE `payments` (
 --> statement-breakpoint
 CREATE INDEX `payments_by_invoice` ON `payments` (`invoice_id`);--> statement-breakpoint
 CREATE INDEX `payments_by_date` ON `payments` (`date`,`id`);--> statement-breakpoint
+CREATE TABLE `ledger_entries` (
+	`account` text NOT NULL,
+	`date` text NOT NULL,
+	`category` text NOT NULL,
+	`vat_rate_e_3` integer NOT NULL,
+	`net_minor` integer NOT NULL,
+	`taxable_minor` integer NOT NULL,
+	`vat_minor` integer NOT NULL,
+	`source_kind` text NOT NULL,
+	`source_id` text NOT NULL,
+	`group_id` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `ledger_entries_by_date` ON `ledger_entries` (`account`,`date`,`source_id`,`vat_rate_e_3`);--> statement-breakpoint
+CREATE INDEX `ledger_entries_by_group` ON `ledger_entries` (`group_id`);--> statement-breakpoint
+CREATE TABLE `ledger_totals` (
+	`granularity` text NOT NULL,
+	`account` text NOT NULL,
+	`date` text NOT NULL,
+	`category` text NOT NULL,
+	`vat_rate_e_3` integer NOT NULL,
+	`net_minor` integer NOT NULL,
+	`taxable_minor` integer NOT NULL,
+	`vat_minor` integer NOT NULL,
+	`entry_count` integer NOT NULL,
+	PRIMARY KEY(`granularity`, `date`, `account`, `category`, `vat_rate_e_3`)
+);
+--> statement-breakpoint
 CREATE TABLE `local_values` (
 	`key` text PRIMARY KEY NOT NULL,
 	`value` text
