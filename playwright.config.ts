@@ -31,6 +31,7 @@ export default defineConfig({
     baseURL: getDevUrl('app'),
     launchOptions: { executablePath: findChromium() },
     viewport: { width: 390, height: 844 },
+    contextOptions: { reducedMotion: 'reduce' },
     locale: 'en-US',
     timezoneId: 'Europe/Berlin',
     actionTimeout: 20_000,

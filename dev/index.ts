@@ -10,6 +10,7 @@ import { clock, setNow } from './stand-ins/clock';
 import { createDatabaseFile } from './stand-ins/database-file';
 import { fileStore } from './stand-ins/file-store';
 import { HtmlView } from './stand-ins/html-view';
+import { printFonts } from './stand-ins/print-fonts';
 import { printer } from './stand-ins/printer';
 import { secretStore } from './stand-ins/secret-store';
 import { shareSheet } from './stand-ins/share-sheet';
@@ -25,6 +26,7 @@ const lifecycle = start({
   fileStore,
   secretStore,
   printer,
+  printFonts,
   shareSheet,
   images: createImageService((uri) => URL.revokeObjectURL(uri)),
   HtmlView,

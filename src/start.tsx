@@ -1,6 +1,5 @@
 import { registerRootComponent } from 'expo';
 import { ExpoRoot } from 'expo-router';
-import { preventAutoHideAsync } from 'expo-splash-screen';
 
 import { UiProvider } from '@/components/ui-provider';
 import { BootGate } from '@/features/boot/components/boot-gate';
@@ -13,7 +12,6 @@ const routes = require.context('./app');
 
 /** Opens the database and registers the app, running on `services`. */
 export function start(services: Services): Lifecycle {
-  void preventAutoHideAsync();
   const lifecycle = createLifecycle(services);
   void lifecycle.openRuntime();
 
