@@ -1,8 +1,10 @@
 import { openStore, type Store } from '@/storage/store';
 
+import { createAccountService, type AccountService } from './account/account-service';
 import { openSession, type Session } from './account/session';
 import { createHttpApiClient } from './api/http-api-client';
 import { createFileRepository, type FileRepository } from './files/file-repository';
+import { createSyncEngine, type SyncEngine } from './sync/sync-engine';
 
 import type { ApiClient } from './api/api-client';
 import type { Services } from './services';
@@ -13,6 +15,8 @@ export interface Runtime extends Services {
   files: FileRepository;
   session: Session;
   api: ApiClient;
+  sync: SyncEngine;
+  account: AccountService;
 }
 
 export async function openRuntime(services: Services): Promise<Runtime> {
@@ -25,5 +29,9 @@ export async function openRuntime(services: Services): Promise<Runtime> {
   });
   const session = await openSession(store, services.secretStore);
   const api = createHttpApiClient(services.backend, session);
-  return { ...services, store, session, api, files: createFileRepository(store, services) };
+  const files = createFileRepository(store, services, api);
+  const sync = createSyncEngine(store, api, files);
+  const identityProvider = services.backend?.identityProvider;
+  const account = createAccountService({ store, session, api, sync, identityProvider });
+  return { ...services, store, files, session, api, sync, account };
 }

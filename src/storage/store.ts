@@ -1,5 +1,6 @@
 import { createDatabase, type Database } from './database';
 import { runInTransaction, type SqlDriver } from './driver';
+import { createJobQueue } from './job-queue';
 import { installationIdValue } from './local-values';
 import { migrateDatabase, type MigrationOptions } from './migrate';
 import { createTransaction, type Transaction } from './transaction';
@@ -47,13 +48,7 @@ export async function openStore(options: StoreOptions): Promise<Store> {
   const db = createDatabase(driver);
   const installationId = await ensureInstallationId(db, createId);
   const listeners = new Set<(commit: Commit) => void>();
-  let lastJob: Promise<unknown> = Promise.resolve();
-
-  function enqueueJob<T>(job: () => PromiseLike<T>): Promise<T> {
-    const result = lastJob.then(job);
-    lastJob = result.catch(() => undefined);
-    return result;
-  }
+  const enqueueJob = createJobQueue();
 
   return {
     installationId,

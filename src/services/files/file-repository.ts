@@ -1,46 +1,86 @@
-import { eq } from 'drizzle-orm';
-
 import { RuleError } from '@/domain/errors';
 import { MAX_FILE_BYTES } from '@/domain/limits';
-import { storedFiles } from '@/storage/schema/local';
 
+import { findStoredFile, setUploadState } from './file-queries';
+import { createLocalFiles, type LocalFiles } from './local-files';
+import { ApiError, isApiError } from '../api/api-error';
+
+import type { ApiClient } from '../api/api-client';
 import type { FileContent, Services } from '../services';
 import type { Store } from '@/storage/store';
 
 /** Receipts, PDFs and logos by content hash. Its methods must not be called inside a store job. */
-export interface FileRepository {
-  /** Stores the file, queues its upload and returns its id. */
+export interface FileRepository extends Pick<LocalFiles, 'deleteUnreferencedFiles'> {
+  /** Stores the file and returns its id. It is uploaded once a record refers to it. */
   saveFile(file: FileContent): Promise<string>;
-  /** Resolves to null when the file is not available. */
+  /** Downloads a file that this phone lacks. Resolves to null when the file is not available. */
   loadFile(fileId: string): Promise<FileContent | null>;
+  /** Uploads the file now if it is queued. One that can never be accepted is marked as rejected. */
+  uploadFile(fileId: string): Promise<void>;
 }
 
 export function createFileRepository(
   store: Store,
   { fileStore, cryptography }: Pick<Services, 'fileStore' | 'cryptography'>,
+  api: Pick<ApiClient, 'uploadFile' | 'downloadFile'>,
 ): FileRepository {
+  const localFiles = createLocalFiles(store, fileStore);
+  const activeDownloads = new Map<string, Promise<FileContent | null>>();
+
+  async function downloadFile(fileId: string): Promise<FileContent | null> {
+    try {
+      const file = await api.downloadFile(fileId);
+      if ((await cryptography.hashBytes(file.bytes)) !== fileId) return null;
+      await localFiles.writeFile(fileId, file, 'uploaded');
+      return file;
+    } catch (error) {
+      if (error instanceof ApiError) return null;
+      throw error;
+    } finally {
+      activeDownloads.delete(fileId);
+    }
+  }
+
+  async function sendFile(fileId: string): Promise<'uploaded' | 'rejected'> {
+    // Unreadable content must not block the files behind it in the queue.
+    const file = await localFiles.readFile(fileId).catch(() => null);
+    if (file === null) return 'rejected';
+    try {
+      await api.uploadFile(fileId, file);
+      return 'uploaded';
+    } catch (error) {
+      if (isApiError(error, 'hash_mismatch', 'too_large', 'unsupported_media_type')) {
+        return 'rejected';
+      }
+      throw error;
+    }
+  }
+
   return {
-    async saveFile({ bytes, mimeType }) {
-      if (bytes.byteLength > MAX_FILE_BYTES) {
+    deleteUnreferencedFiles: localFiles.deleteUnreferencedFiles,
+
+    async saveFile(file) {
+      if (file.bytes.byteLength > MAX_FILE_BYTES) {
         throw new RuleError('file_too_large', 'This file is larger than the limit of 10 MB.');
       }
-      const id = await cryptography.hashBytes(bytes);
-      await fileStore.writeFile(id, bytes);
-      await store.write(({ db }) =>
-        db
-          .insert(storedFiles)
-          .values({ id, mimeType, byteLength: bytes.byteLength, uploadState: 'pending' })
-          .onConflictDoNothing(),
-      );
-      return id;
+      const fileId = await cryptography.hashBytes(file.bytes);
+      await localFiles.writeFile(fileId, file, 'pending');
+      return fileId;
     },
 
     async loadFile(fileId) {
-      const row = await store.read((db) =>
-        db.select().from(storedFiles).where(eq(storedFiles.id, fileId)).get(),
-      );
-      const bytes = row && (await fileStore.readFile(fileId));
-      return bytes ? { bytes, mimeType: row.mimeType } : null;
+      const localFile = await localFiles.readFile(fileId);
+      if (localFile) return localFile;
+      const download = activeDownloads.get(fileId) ?? downloadFile(fileId);
+      activeDownloads.set(fileId, download);
+      return download;
+    },
+
+    async uploadFile(fileId) {
+      const row = await store.read((db) => findStoredFile(db, fileId));
+      if (row?.uploadState !== 'pending') return;
+      const uploadState = await sendFile(fileId);
+      await store.write(({ db }) => setUploadState(db, [fileId], uploadState));
     },
   };
 }

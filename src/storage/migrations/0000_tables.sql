@@ -243,6 +243,14 @@ CREATE TABLE `ledger_totals` (
 	PRIMARY KEY(`granularity`, `date`, `account`, `category`, `vat_rate_e_3`)
 );
 --> statement-breakpoint
+CREATE TABLE `file_references` (
+	`entity` text NOT NULL,
+	`record_id` text NOT NULL,
+	`file_id` text NOT NULL,
+	PRIMARY KEY(`entity`, `record_id`)
+);
+--> statement-breakpoint
+CREATE INDEX `file_references_by_file` ON `file_references` (`file_id`);--> statement-breakpoint
 CREATE TABLE `local_values` (
 	`key` text PRIMARY KEY NOT NULL,
 	`value` text
@@ -252,7 +260,8 @@ CREATE TABLE `stored_files` (
 	`id` text PRIMARY KEY NOT NULL,
 	`mime_type` text NOT NULL,
 	`byte_length` integer NOT NULL,
-	`upload_state` text NOT NULL
+	`upload_state` text NOT NULL,
+	`saved_at` integer NOT NULL
 );
 --> statement-breakpoint
 CREATE INDEX `stored_files_by_upload_state` ON `stored_files` (`upload_state`);--> statement-breakpoint

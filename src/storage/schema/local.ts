@@ -41,6 +41,21 @@ export const storedFiles = sqliteTable(
     mimeType: text().notNull(),
     byteLength: integer().notNull(),
     uploadState: text().$type<'pending' | 'uploaded' | 'rejected'>().notNull(),
+    savedAt: integer().notNull(),
   },
   (table) => [index('stored_files_by_upload_state').on(table.uploadState)],
+);
+
+/** Derived: the file that each record refers to. */
+export const fileReferences = sqliteTable(
+  'file_references',
+  {
+    entity: text().$type<EntityName>().notNull(),
+    recordId: text().notNull(),
+    fileId: text().notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.entity, table.recordId] }),
+    index('file_references_by_file').on(table.fileId),
+  ],
 );
