@@ -1,13 +1,11 @@
 import { beforeEach, expect, test } from 'vitest';
 
 import {
-  listHomeOfficeDates,
+  getHomeOfficeMonth,
   toggleHomeOfficeDay,
 } from '@/features/home-office/repositories/home-office-days';
 
 import { openTestStore } from '../support/store';
-
-const JANUARY = { startDate: '2027-01-01', endDate: '2027-01-31' };
 
 let store;
 let clock;
@@ -16,9 +14,10 @@ beforeEach(async () => {
 });
 
 const toggleDay = (date) => store.write((tx) => toggleHomeOfficeDay(tx, date));
-const listJanuaryDates = () => store.read((db) => listHomeOfficeDates(db, JANUARY));
+const readMonth = (monthStart) => store.read((db) => getHomeOfficeMonth(db, monthStart));
+const listJanuaryDates = async () => (await readMonth('2027-01-01')).markedDates;
 
-test('lists the marked days of a range', async () => {
+test('lists the marked days of a month', async () => {
   await Promise.all(['2027-01-07', '2026-12-31', '2027-01-01'].map(toggleDay));
   expect(await listJanuaryDates()).toEqual(['2027-01-01', '2027-01-07']);
 });
@@ -39,4 +38,13 @@ test('clears a mark that lies in the future after a change of time zone', async 
   clock.setToday('2027-01-06');
   await toggleDay('2027-01-07');
   expect(await listJanuaryDates()).toEqual([]);
+});
+
+test('counts a month’s days towards both tax years when the year starts in mid-month', async () => {
+  ({ store } = await openTestStore({ profile: { taxYearStart: '04-06' } }));
+  await Promise.all(['2026-04-05', '2026-04-06', '2026-12-01'].map(toggleDay));
+  expect((await readMonth('2026-04-01')).years).toMatchObject([
+    { taxYear: 2025, homeOfficeDayCount: 1, homeOfficeMinor: 600 },
+    { taxYear: 2026, homeOfficeDayCount: 2, homeOfficeMinor: 1_200 },
+  ]);
 });

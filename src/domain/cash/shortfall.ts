@@ -27,7 +27,8 @@ export class CashShortfallError extends RuleError {
       'cash_balance_negative',
       ({ formatMoney, formatDate }) =>
         `Your cash balance would be ${formatMoney(shortfall.shortfallMinor)} short on ` +
-        `${formatDate(shortfall.date)}. It can’t go below zero on any day.`,
+        `${formatDate(shortfall.date)}. It can’t go below zero, so record the missing cash first.`,
+      'amount',
     );
   }
 }

@@ -50,9 +50,11 @@ async function getBalanceBefore(db: Database, movement: CashMovement): Promise<n
 }
 
 function describeMovement(movement: CashMovement, clientName: string | null): string {
-  if (movement.sourceEntity !== 'payment') return movement.description;
-  const prefix = movement.direction === 'in' ? 'Payment from' : 'Refund to';
-  return `${prefix} ${clientName ?? 'a client'}`;
+  const isCashIn = movement.direction === 'in';
+  if (movement.sourceEntity === 'payment') {
+    return `${isCashIn ? 'Payment from' : 'Refund to'} ${clientName ?? 'a client'}`;
+  }
+  return movement.description || (isCashIn ? 'Cash in' : 'Cash out');
 }
 
 /** Returns one page of the cashbook. Balances include every movement before `options.range`. */

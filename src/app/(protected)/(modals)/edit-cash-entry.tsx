@@ -1,0 +1,1 @@
+export { EditCashEntryScreen as default } from '@/features/cashbook/screens/edit-cash-entry-screen';

@@ -1,0 +1,1 @@
+export { CashbookScreen as default } from '@/features/cashbook/screens/cashbook-screen';

@@ -1,0 +1,1 @@
+export { HomeOfficeScreen as default } from '@/features/home-office/screens/home-office-screen';

@@ -1,0 +1,105 @@
+import { router } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+
+import { Button } from '@/components/button';
+import { HStack } from '@/components/flex';
+import { IconButton } from '@/components/icon-button';
+import { List } from '@/components/list';
+import { QueryView } from '@/components/query-view';
+import { Row } from '@/components/row';
+import { RowAmount } from '@/components/row-amount';
+import { Screen } from '@/components/screen';
+import { Text } from '@/components/text';
+import { getTaxYear, getTaxYearRange } from '@/domain/dates';
+import { formatTaxYear } from '@/domain/tax/tax-years';
+import { getYearDeductions } from '@/features/taxes/repositories/deductions';
+import { useProfile } from '@/providers/profile-context';
+import { useToday } from '@/providers/today-provider';
+import { useFormatter } from '@/providers/use-formatter';
+import { useLiveList, useLiveQuery } from '@/providers/use-live-query';
+
+import { formatDistance } from '../components/distance-labels';
+import { TripSummary } from '../components/trip-summary';
+import { listTrips } from '../repositories/trips';
+
+import type { Trip } from '@/domain/records/trip';
+
+function openNewTrip(): void {
+  router.navigate('/edit-trip');
+}
+
+function TripRow({ trip }: { trip: Trip }): ReactNode {
+  const formatter = useFormatter();
+  return (
+    <Row
+      title={`${trip.start} → ${trip.destination}`}
+      subtitle={[trip.purpose, trip.vehicle].filter(Boolean).join(' · ')}
+      trailing={
+        <RowAmount
+          value={formatDistance(trip.distanceE3, trip.distanceUnit, formatter)}
+          caption={formatter.formatDate(trip.date)}
+        />
+      }
+      onPress={() => router.navigate(`/edit-trip?tripId=${trip.id}`)}
+    />
+  );
+}
+
+export function TripsScreen(): ReactNode {
+  const { taxYearStart } = useProfile();
+  const [taxYear, setTaxYear] = useState(getTaxYear(useToday(), taxYearStart));
+  const range = getTaxYearRange(taxYear, taxYearStart);
+  const yearLabel = formatTaxYear(taxYear, taxYearStart);
+  const list = useLiveList(['trips', range], (db, cursor) => listTrips(db, range, cursor));
+  const deductionsQuery = useLiveQuery(
+    ['yearDeductions', taxYear],
+    (db) => getYearDeductions(db, taxYear),
+    { keepsPreviousData: true },
+  );
+
+  return (
+    <Screen
+      title="Trips"
+      isScrollable={false}
+      actions={
+        <Button isCompact icon="add" label="Add" aria-label="Add trip" onPress={openNewTrip} />
+      }
+      toolbar={
+        <HStack justify="space-between">
+          <IconButton
+            icon="chevron-back"
+            label="Previous year"
+            color="accent"
+            onPress={() => setTaxYear(taxYear - 1)}
+          />
+          <Text aria-live="polite" variant="strong">
+            {yearLabel}
+          </Text>
+          <IconButton
+            icon="chevron-forward"
+            label="Next year"
+            color="accent"
+            onPress={() => setTaxYear(taxYear + 1)}
+          />
+        </HStack>
+      }
+    >
+      <List
+        list={list}
+        header={
+          <QueryView query={deductionsQuery}>
+            {(deductions) => <TripSummary taxYear={taxYear} deductions={deductions} />}
+          </QueryView>
+        }
+        getKey={(trip) => trip.id}
+        renderRow={(trip) => <TripRow trip={trip} />}
+        empty={{
+          icon: 'car-outline',
+          title: `No trips in ${yearLabel}`,
+          message: 'Log your business journeys to deduct them from your profit.',
+          action: { label: 'Log a trip', variant: 'secondary', onPress: openNewTrip },
+        }}
+      />
+    </Screen>
+  );
+}
