@@ -90,8 +90,8 @@ export const taxSettingsSchema = z.object({
   legalForm: legalFormSchema,
   rates: taxRatesSchema,
   hasEditedRates: z.boolean(),
-  /** Profit made in this tax year before the first record. It feeds the reserve only. */
-  openingProfitMinor: z.int(),
+  /** Profit made in this tax year before the first record. Null until the user enters it. */
+  openingProfitMinor: z.int().nullable(),
   /** When true, nothing of this year's tax stays on the reserve card once the year has ended. */
   isSettled: z.boolean(),
 });

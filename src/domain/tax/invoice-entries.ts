@@ -1,20 +1,13 @@
 import { getCountry } from '../countries';
 import { convertToHomeCurrency } from '../currency';
-import { negateAmount, sumBy } from '../decimal';
 import { allocateByGross, splitSettledAmount, subtractRateTotals } from './payment-split';
-import { sumByVatRate, type RateTotal } from '../documents/totals';
+import { sumByVatRate, sumLineAmounts, type RateTotal } from '../documents/totals';
 
 import type { LedgerAccount, LedgerEntry, SalesCategory } from './ledger';
 import type { FinalisedDocument } from '../records/document';
 import type { Payment } from '../records/payment';
 
 type EntrySource = Pick<LedgerEntry, 'sourceKind' | 'sourceId' | 'date'>;
-
-/** A payment's net and VAT per rate, converted to the home currency at the invoice's rate. */
-interface Settlement {
-  payment: Payment;
-  shares: RateTotal[];
-}
 
 function getSalesCategory({ taxTreatment, snapshot }: FinalisedDocument): SalesCategory {
   if (taxTreatment !== 'reverse_charge') return taxTreatment;
@@ -49,28 +42,17 @@ function compareByRecordingOrder(first: Payment, second: Payment): number {
   return first.date + first.id < second.date + second.id ? -1 : 1;
 }
 
-/** Gives each payment the increase that it causes in the split of the running settled amount. */
-function splitPayments(invoice: FinalisedDocument, payments: readonly Payment[]): Settlement[] {
+/** Returns the change in net and VAT per rate as a running amount moves between two values. */
+function splitMovement(
+  invoice: FinalisedDocument,
+  fromMinor: number,
+  toMinor: number,
+): RateTotal[] {
   const invoiceTotals = sumByVatRate(invoice);
-  const activePayments = payments.filter(({ voidedAt }) => voidedAt === null);
-  const settlements: Settlement[] = [];
-  let settledMinor = 0;
-  let previousSplit: RateTotal[] = [];
-  for (const payment of activePayments.sort(compareByRecordingOrder)) {
-    settledMinor += payment.amountMinor;
-    const split = convertRateTotals(splitSettledAmount(invoiceTotals, settledMinor), invoice);
-    settlements.push({ payment, shares: subtractRateTotals(split, previousSplit) });
-    previousSplit = split;
-  }
-  return settlements;
-}
-
-function negateRateTotals(totals: readonly RateTotal[]): RateTotal[] {
-  return totals.map(({ vatRateE3, netMinor, vatMinor }) => ({
-    vatRateE3,
-    netMinor: negateAmount(netMinor),
-    vatMinor: negateAmount(vatMinor),
-  }));
+  return subtractRateTotals(
+    convertRateTotals(splitSettledAmount(invoiceTotals, toMinor), invoice),
+    convertRateTotals(splitSettledAmount(invoiceTotals, fromMinor), invoice),
+  );
 }
 
 function createSalesEntries(
@@ -95,15 +77,25 @@ function getPaymentSource(payment: Payment): EntrySource {
 }
 
 /** Revenue is what was received less the VAT, so it absorbs any exchange gain or loss. */
-function createPaidEntries(invoice: FinalisedDocument, settlement: Settlement): LedgerEntry[] {
-  const { payment, shares } = settlement;
-  const exchangeGainMinor =
-    payment.homeAmountMinor - sumBy(shares, (share) => share.netMinor + share.vatMinor);
-  const entries = createSalesEntries(invoice, 'paid', getPaymentSource(payment), shares);
-  return entries.map((entry, index) => ({
-    ...entry,
-    netMinor: entry.netMinor + allocateByGross(exchangeGainMinor, shares, index),
-  }));
+function createPaidEntries(
+  invoice: FinalisedDocument,
+  receipts: readonly Payment[],
+): LedgerEntry[] {
+  const entries: LedgerEntry[] = [];
+  let settledMinor = 0;
+  for (const payment of receipts) {
+    const shares = splitMovement(invoice, settledMinor, settledMinor + payment.amountMinor);
+    const exchangeGainMinor = payment.homeAmountMinor - sumLineAmounts(shares).grossMinor;
+    const paymentEntries = createSalesEntries(invoice, 'paid', getPaymentSource(payment), shares);
+    entries.push(
+      ...paymentEntries.map((entry, index) => ({
+        ...entry,
+        netMinor: entry.netMinor + allocateByGross(exchangeGainMinor, shares, index),
+      })),
+    );
+    settledMinor += payment.amountMinor;
+  }
+  return entries;
 }
 
 function createBankFeeEntry(payment: Payment): LedgerEntry {
@@ -122,26 +114,29 @@ function createBankFeeEntry(payment: Payment): LedgerEntry {
 /** Books the invoice, its write-offs, and a cancellation of whatever was not written off. */
 function createInvoicedEntries(
   invoice: FinalisedDocument,
-  writeOffs: readonly Settlement[],
+  writeOffs: readonly Payment[],
   cancellation: InvoiceHistory['cancellation'],
 ): LedgerEntry[] {
   const createEntries = (source: EntrySource, totals: RateTotal[]): LedgerEntry[] =>
     createSalesEntries(invoice, 'invoiced', source, totals);
 
-  let remainingTotals = getHomeRateTotals(invoice);
+  const invoiceTotals = getHomeRateTotals(invoice);
   const entries = createEntries(
     { sourceKind: 'invoice', sourceId: invoice.id, date: invoice.issueDate },
-    remainingTotals,
+    invoiceTotals,
   );
-  for (const { payment, shares } of writeOffs) {
-    entries.push(...createEntries(getPaymentSource(payment), negateRateTotals(shares)));
-    remainingTotals = subtractRateTotals(remainingTotals, shares);
+  let claimMinor = invoice.grossMinor;
+  for (const payment of writeOffs) {
+    const shares = splitMovement(invoice, claimMinor, claimMinor - payment.amountMinor);
+    entries.push(...createEntries(getPaymentSource(payment), shares));
+    claimMinor -= payment.amountMinor;
   }
   if (cancellation === null) return entries;
 
+  const writtenOffTotals = splitMovement(invoice, claimMinor, invoice.grossMinor);
   const cancellationEntries = createEntries(
     { sourceKind: 'cancellation', sourceId: cancellation.id, date: cancellation.issueDate },
-    negateRateTotals(remainingTotals),
+    subtractRateTotals(writtenOffTotals, invoiceTotals),
   );
   return [...entries, ...cancellationEntries];
 }
@@ -156,13 +151,14 @@ export interface InvoiceHistory {
 /** Returns every ledger entry that follows from one invoice. */
 export function createInvoiceEntries(history: InvoiceHistory): LedgerEntry[] {
   const { invoice, payments, cancellation } = history;
-  const settlements = splitPayments(invoice, payments);
-  const writeOffs = settlements.filter(({ payment }) => payment.kind === 'bad_debt');
-  const receipts = settlements.filter(({ payment }) => payment.kind !== 'bad_debt');
-  const bankFees = settlements.filter(({ payment }) => payment.kind === 'bank_fee');
+  const activePayments = payments
+    .filter(({ voidedAt }) => voidedAt === null)
+    .sort(compareByRecordingOrder);
+  const writeOffs = activePayments.filter(({ kind }) => kind === 'bad_debt');
+  const receipts = activePayments.filter(({ kind }) => kind !== 'bad_debt');
   return [
     ...createInvoicedEntries(invoice, writeOffs, cancellation),
-    ...receipts.flatMap((settlement) => createPaidEntries(invoice, settlement)),
-    ...bankFees.map(({ payment }) => createBankFeeEntry(payment)),
+    ...createPaidEntries(invoice, receipts),
+    ...receipts.filter(({ kind }) => kind === 'bank_fee').map(createBankFeeEntry),
   ];
 }

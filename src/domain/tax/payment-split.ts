@@ -1,6 +1,5 @@
-import { prorateAmount, sumBy } from '../decimal';
-
-import type { RateTotal } from '../documents/totals';
+import { prorateAmount } from '../decimal';
+import { sumLineAmounts, type RateTotal } from '../documents/totals';
 
 /**
  * Returns the part of `amountMinor` that falls on `totals[index]`, in proportion to its gross.
@@ -11,8 +10,7 @@ export function allocateByGross(
   totals: readonly RateTotal[],
   index: number,
 ): number {
-  const sumGross = (count: number): number =>
-    sumBy(totals.slice(0, count), (total) => total.netMinor + total.vatMinor);
+  const sumGross = (count: number): number => sumLineAmounts(totals.slice(0, count)).grossMinor;
   const grossMinor = sumGross(totals.length);
   if (grossMinor === 0) return index === 0 ? amountMinor : 0;
   return (
@@ -29,7 +27,7 @@ export function splitSettledAmount(
   invoiceTotals: readonly RateTotal[],
   settledMinor: number,
 ): RateTotal[] {
-  const grossMinor = sumBy(invoiceTotals, (total) => total.netMinor + total.vatMinor);
+  const { grossMinor } = sumLineAmounts(invoiceTotals);
   return invoiceTotals.map((total, index) => {
     const vatMinor = grossMinor === 0 ? 0 : prorateAmount(total.vatMinor, settledMinor, grossMinor);
     const netMinor = allocateByGross(settledMinor, invoiceTotals, index) - vatMinor;

@@ -62,7 +62,7 @@ export function calculateReserve(input: ReserveInput): Reserve {
   const yearDays = countDaysBetween(yearRange.startDate, yearRange.endDate) + 1;
   const dayOfYear = countDaysBetween(yearRange.startDate, today) + 1;
   const elapsedDays = Math.min(Math.max(dayOfYear, 1), yearDays);
-  const profitMinor = input.recordedProfitMinor + settings.openingProfitMinor;
+  const profitMinor = input.recordedProfitMinor + (settings.openingProfitMinor ?? 0);
   const projectedProfitMinor = prorateAmount(profitMinor, yearDays, elapsedDays);
 
   const isCorporation = settings.legalForm === 'corporation';

@@ -3,8 +3,12 @@ import { GERMANY_PRESET } from './presets/germany';
 import { NEUTRAL_RATES, type TaxPreset } from './presets/tax-preset';
 import { UNITED_KINGDOM_PRESET } from './presets/united-kingdom';
 import { UNITED_STATES_PRESET } from './presets/united-states';
-
-import type { LegalForm, TaxRates, TaxSettings } from '../records/tax-settings';
+import {
+  taxRatesSchema,
+  type LegalForm,
+  type TaxRates,
+  type TaxSettings,
+} from '../records/tax-settings';
 
 export const SUGGESTED_FLAT_RATE_E3 = 25_000;
 
@@ -55,17 +59,45 @@ export function createTaxSettings(options: NewTaxSettings): TaxSettings {
     legalForm: options.legalForm,
     rates: preset ? getPresetRates(preset, options.year) : createFlatRates(options),
     hasEditedRates: false,
-    openingProfitMinor: 0,
+    openingProfitMinor: null,
     isSettled: false,
   };
 }
 
-/** Returns whether `year` uses the rates of `source` rather than the jurisdiction's defaults. */
-function keepsStoredRates(source: TaxSettings, year: number, jurisdiction: Jurisdiction): boolean {
+/** Compares every value but `year`. */
+export function areRatesEqual(first: TaxRates, second: TaxRates): boolean {
+  // Parsing puts the keys in one order.
+  const serialiseRates = (rates: TaxRates): string =>
+    JSON.stringify(taxRatesSchema.parse({ ...rates, year: 0 }));
+  return serialiseRates(first) === serialiseRates(second);
+}
+
+/** Carries edited rates into a later year. Filling in a missing home-office rate is no edit. */
+function carryRatesForward(rates: TaxRates, preset: TaxPreset, year: number): TaxRates {
+  const { homeOfficeDailyRateMinor, homeOfficeCapMinor } = rates;
+  const homeOfficeRates = { homeOfficeDailyRateMinor, homeOfficeCapMinor };
+  const originalRates = getPresetRates(preset, rates.year);
+  const followsPreset =
+    originalRates.homeOfficeDailyRateMinor === 0 &&
+    areRatesEqual(rates, { ...originalRates, ...homeOfficeRates });
+  return followsPreset ? { ...getPresetRates(preset, year), ...homeOfficeRates } : rates;
+}
+
+/** Returns the rates that `year` takes from `source`, or null when it takes the defaults. */
+function inheritRates(
+  source: TaxSettings,
+  year: number,
+  jurisdiction: Jurisdiction,
+): TaxRates | null {
+  const { currency } = jurisdiction;
   const hasThresholds = source.rates.incomeBrackets.length > 1;
-  if (hasThresholds && source.rates.currency !== jurisdiction.currency) return false;
-  if (findTaxPreset(jurisdiction) === null) return true;
-  return source.hasEditedRates && Number(source.id) <= year;
+  if (hasThresholds && source.rates.currency !== currency) return null;
+
+  const rates = { ...source.rates, currency };
+  const preset = findTaxPreset(jurisdiction);
+  if (preset === null) return rates;
+  if (!source.hasEditedRates || year < Number(source.id)) return null;
+  return year === Number(source.id) ? rates : carryRatesForward(rates, preset, year);
 }
 
 /**
@@ -84,12 +116,10 @@ export function resolveTaxSettings(
   const defaults = createTaxSettings({ ...jurisdiction, year, legalForm });
   if (source === undefined) return defaults;
 
-  const { rates, hasEditedRates } = keepsStoredRates(source, year, jurisdiction)
-    ? source
-    : defaults;
+  const inheritedRates = inheritRates(source, year, jurisdiction);
   return {
     ...(source.id === defaults.id ? source : defaults),
-    rates: { ...rates, currency: jurisdiction.currency },
-    hasEditedRates,
+    rates: inheritedRates ?? defaults.rates,
+    hasEditedRates: inheritedRates !== null && source.hasEditedRates,
   };
 }

@@ -292,6 +292,6 @@ CREATE TABLE `tax_settings` (
 	`legal_form` text NOT NULL,
 	`rates` text NOT NULL,
 	`has_edited_rates` integer NOT NULL,
-	`opening_profit_minor` integer NOT NULL,
+	`opening_profit_minor` integer,
 	`is_settled` integer NOT NULL
 );

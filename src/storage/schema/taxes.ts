@@ -10,7 +10,7 @@ export const taxSettings = sqliteTable('tax_settings', {
   legalForm: text().$type<TaxSettings['legalForm']>().notNull(),
   rates: json<TaxRates>().notNull(),
   hasEditedRates: integer({ mode: 'boolean' }).notNull(),
-  openingProfitMinor: integer().notNull(),
+  openingProfitMinor: integer(),
   isSettled: integer({ mode: 'boolean' }).notNull(),
 });
 

@@ -1,4 +1,4 @@
-import { sql } from 'drizzle-orm';
+import { and, eq, gt, sql } from 'drizzle-orm';
 
 import { addDaysToDate, addMonthsToDate, type DateRange, type IsoDate } from '@/domain/dates';
 import { ledgerTotals } from '@/storage/schema/ledger';
@@ -73,4 +73,15 @@ export async function addLedgerTotals<Range extends DateRange>(
     ...range,
     totals: totals.filter(({ rangeIndex }) => rangeIndex === index),
   }));
+}
+
+/** Returns the date of the earliest invoice, payment or expense. */
+export async function findFirstLedgerDate(db: Database): Promise<IsoDate | null> {
+  const [row] = await db
+    .select({ date: ledgerTotals.date })
+    .from(ledgerTotals)
+    .where(and(eq(ledgerTotals.granularity, 'day'), gt(ledgerTotals.entryCount, 0)))
+    .orderBy(ledgerTotals.date)
+    .limit(1);
+  return row?.date ?? null;
 }

@@ -1,17 +1,25 @@
-import { getTaxYear, getTaxYearRange, type DateRange, type IsoDate } from '@/domain/dates';
+import {
+  countDaysBetween,
+  getTaxYear,
+  getTaxYearRange,
+  type DateRange,
+  type IsoDate,
+} from '@/domain/dates';
 import { sumBy } from '@/domain/decimal';
 import { calculateProfitAndLoss, type ProfitAndLoss } from '@/domain/tax/profit-and-loss';
 import { calculateReserve, type Reserve, type ReserveInput } from '@/domain/tax/reserve';
 import { calculateVatReturn, type VatReturn } from '@/domain/tax/vat-return';
 
 import { addDeductions } from './deductions';
-import { addLedgerTotals } from './ledger-totals';
+import { addLedgerTotals, findFirstLedgerDate } from './ledger-totals';
 import { listTaxPayments } from './tax-payments';
 import { loadTaxContext, type TaxContext } from './tax-settings';
 
 import type { Database } from '@/storage/database';
 
 const MAX_EARLIER_YEARS = 10;
+/** Books that begin later than this in a tax year may be missing part of its profit. */
+const MID_YEAR_START_DAYS = 31;
 
 /** One tax year's reserve, with everything that it was worked out from. */
 export interface YearReserve extends Reserve {
@@ -31,6 +39,8 @@ export interface ReserveSummary {
   unpaidYears: YearReserve[];
   /** What to have set aside by today, for the current year and the unpaid ones. */
   setAsideMinor: number;
+  /** True when the books begin in mid-year and the user has not entered the earlier profit. */
+  needsOpeningProfit: boolean;
 }
 
 /** Runs three statements, however many years are asked for. */
@@ -68,7 +78,7 @@ async function listYearReserves(
       input,
       profitAndLoss,
       vatReturn,
-      hasRecords: totals.length > 0 || settings.openingProfitMinor !== 0,
+      hasRecords: totals.length > 0 || Boolean(settings.openingProfitMinor),
     } satisfies YearReserve;
   });
   return reserves as [YearReserve, ...YearReserve[]];
@@ -81,6 +91,14 @@ export async function getYearReserve(
 ): Promise<YearReserve> {
   const [reserve] = await listYearReserves(db, await loadTaxContext(db), [taxYear], today);
   return reserve;
+}
+
+async function isOpeningProfitMissing(db: Database, year: YearReserve): Promise<boolean> {
+  if (year.input.settings.openingProfitMinor !== null) return false;
+  const firstDate = await findFirstLedgerDate(db);
+  return (
+    firstDate !== null && countDaysBetween(year.range.startDate, firstDate) >= MID_YEAR_START_DAYS
+  );
 }
 
 export async function getReserveSummary(db: Database, today: IsoDate): Promise<ReserveSummary> {
@@ -100,5 +118,6 @@ export async function getReserveSummary(db: Database, today: IsoDate): Promise<R
   // A refund for a year that was kept in other books is no debt.
   const unpaidYears = earlierYears.filter((year) => year.hasRecords && year.outstandingMinor > 0);
   const setAsideMinor = sumBy([currentYear, ...unpaidYears], (year) => year.outstandingMinor);
-  return { currentYear, unpaidYears, setAsideMinor };
+  const needsOpeningProfit = await isOpeningProfitMissing(db, currentYear);
+  return { currentYear, unpaidYears, setAsideMinor, needsOpeningProfit };
 }

@@ -1,0 +1,114 @@
+import { router, type Href } from 'expo-router';
+import { StyleSheet, View } from 'react-native';
+import { Divider } from 'react-native-paper';
+
+import { AmountRow } from '@/components/amount-row';
+import { Card } from '@/components/card';
+import { HStack } from '@/components/flex';
+import { Section } from '@/components/section';
+import { Text } from '@/components/text';
+import { Touchable } from '@/components/touchable';
+import { formatTaxYear } from '@/domain/tax/tax-years';
+import { getRecordsHref } from '@/features/taxes/routes';
+import { useProfile } from '@/providers/profile-context';
+import { useFormatter } from '@/providers/use-formatter';
+import { radius } from '@/theme/metrics';
+import { useColors } from '@/theme/use-colors';
+
+import { EXPENSES_COLOR, MonthlyChart, REVENUE_COLOR } from './monthly-chart';
+
+import type { MonthTotals } from '@/features/taxes/repositories/reports';
+import type { YearReserve } from '@/features/taxes/repositories/reserve';
+import type { ColorName } from '@/theme/colors';
+import type { ReactNode } from 'react';
+
+interface SeriesTotalProps {
+  label: string;
+  amountMinor: number;
+  color: ColorName;
+  href: Href;
+}
+
+/** The total of one series of the chart, which is also its legend. */
+function SeriesTotal({ label, amountMinor, color, href }: SeriesTotalProps): ReactNode {
+  const colors = useColors();
+  const amountText = useFormatter().formatMoney(amountMinor);
+  return (
+    <Touchable
+      aria-label={`${label} ${amountText}`}
+      onPress={() => router.navigate(href)}
+      style={styles.seriesTotal}
+    >
+      <HStack gap="xs">
+        <View style={[styles.swatch, { backgroundColor: colors[color] }]} />
+        <Text variant="small" color="muted">
+          {label}
+        </Text>
+      </HStack>
+      <Text isTabular variant="title">
+        {amountText}
+      </Text>
+    </Touchable>
+  );
+}
+
+export function YearCard({
+  year,
+  months,
+}: {
+  year: YearReserve;
+  months: MonthTotals[];
+}): ReactNode {
+  const { formatMoney } = useFormatter();
+  const { taxYearStart } = useProfile();
+  const { revenueMinor, expensesMinor, profitMinor, tripsMinor, homeOfficeMinor } =
+    year.profitAndLoss;
+  const deductionsMinor = tripsMinor + homeOfficeMinor;
+  return (
+    <Section title={`${formatTaxYear(year.taxYear, taxYearStart)} so far`}>
+      <Card>
+        <HStack wraps gap="sm">
+          <SeriesTotal
+            label="Revenue"
+            amountMinor={revenueMinor}
+            color={REVENUE_COLOR}
+            href={getRecordsHref(year.range, {
+              title: 'Revenue',
+              account: 'paid',
+              amount: 'netMinor',
+            })}
+          />
+          <SeriesTotal
+            label="Expenses"
+            amountMinor={expensesMinor}
+            color={EXPENSES_COLOR}
+            href={getRecordsHref(year.range, {
+              title: 'Expenses',
+              account: 'expense',
+              amount: 'netMinor',
+            })}
+          />
+        </HStack>
+        <MonthlyChart months={months} />
+        <Divider />
+        <AmountRow
+          variant="total"
+          label="Profit"
+          hint={
+            deductionsMinor > 0
+              ? `After ${formatMoney(deductionsMinor)} for trips and home office`
+              : undefined
+          }
+          value={formatMoney(profitMinor)}
+          color={profitMinor < 0 ? 'danger' : 'text'}
+          onPress={() => router.navigate('/taxes/profit-and-loss')}
+        />
+      </Card>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  seriesTotal: { flexGrow: 1, minWidth: '45%' },
+  swatch: { width: 8, height: 8, borderRadius: radius.pill },
+});

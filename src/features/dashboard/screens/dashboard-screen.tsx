@@ -1,0 +1,40 @@
+import { QueryView } from '@/components/query-view';
+import { Screen } from '@/components/screen';
+import { OpeningProfitPrompt } from '@/features/taxes/components/opening-profit-prompt';
+import { ReserveCard } from '@/features/taxes/components/reserve-card';
+import { useProfile } from '@/providers/profile-context';
+import { useToday } from '@/providers/today-provider';
+import { useLiveQuery } from '@/providers/use-live-query';
+
+import { FirstInvoicePrompt } from '../components/first-invoice-prompt';
+import { QuickActions } from '../components/quick-actions';
+import { YearCard } from '../components/year-card';
+import { getDashboard } from '../repositories/dashboard';
+
+import type { ReactNode } from 'react';
+
+export function DashboardScreen(): ReactNode {
+  const { name, taxYearStart } = useProfile();
+  const today = useToday();
+  const query = useLiveQuery(
+    ['dashboard', today, taxYearStart],
+    (db) => getDashboard(db, today, taxYearStart),
+    // Without this, the date changing at midnight would unmount an open payment sheet.
+    { keepsPreviousData: true },
+  );
+  return (
+    <Screen title={name}>
+      <QueryView query={query}>
+        {({ reserve, months, hasDocuments }) => (
+          <>
+            {!hasDocuments && <FirstInvoicePrompt />}
+            <ReserveCard summary={reserve} />
+            <QuickActions />
+            {reserve.needsOpeningProfit && <OpeningProfitPrompt year={reserve.currentYear} />}
+            <YearCard year={reserve.currentYear} months={months} />
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

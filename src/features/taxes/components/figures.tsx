@@ -1,0 +1,35 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Text } from '@/components/text';
+import { useFormatter } from '@/providers/use-formatter';
+import { spacing } from '@/theme/metrics';
+
+import type { ReactNode } from 'react';
+
+interface FiguresProps {
+  figures: { label: string; amountMinor: number }[];
+}
+
+/** Small captioned amounts side by side. They wrap when an amount is too long for its share. */
+export function Figures({ figures }: FiguresProps): ReactNode {
+  const { formatMoney } = useFormatter();
+  return (
+    <View style={styles.figures}>
+      {figures.map(({ label, amountMinor }) => (
+        <View key={label} style={styles.figure}>
+          <Text variant="caption" color="muted">
+            {label}
+          </Text>
+          <Text isTabular variant="label" color={amountMinor === 0 ? 'muted' : 'text'}>
+            {formatMoney(amountMinor)}
+          </Text>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  figures: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  figure: { flexGrow: 1, minWidth: '28%' },
+});

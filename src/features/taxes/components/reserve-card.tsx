@@ -1,0 +1,125 @@
+import { router } from 'expo-router';
+import { StyleSheet } from 'react-native';
+import { Divider } from 'react-native-paper';
+
+import { Card } from '@/components/card';
+import { HStack } from '@/components/flex';
+import { Icon } from '@/components/icon';
+import { StatusPill } from '@/components/status-pill';
+import { Text } from '@/components/text';
+import { Touchable } from '@/components/touchable';
+import { taxKindSchema } from '@/domain/records/tax-payment';
+import { formatTaxYear } from '@/domain/tax/tax-years';
+import { useProfile } from '@/providers/profile-context';
+import { useFormatter } from '@/providers/use-formatter';
+import { MIN_TOUCH_SIZE, spacing } from '@/theme/metrics';
+import { useColors } from '@/theme/use-colors';
+
+import { getTaxKindLabel } from '../labels';
+import { getReserveHref } from '../routes';
+import { Figures } from './figures';
+
+import type { ReserveSummary, YearReserve } from '../repositories/reserve';
+import type { ReactNode } from 'react';
+
+function SetAsideSection({ summary }: { summary: ReserveSummary }): ReactNode {
+  const { currentYear, unpaidYears, setAsideMinor } = summary;
+  const colors = useColors();
+  const { formatMoney } = useFormatter();
+  const earlierMinor = setAsideMinor - currentYear.outstandingMinor;
+  return (
+    <Touchable
+      onPress={() => router.navigate(getReserveHref(currentYear.taxYear))}
+      style={[styles.section, { backgroundColor: colors.accentTint }]}
+    >
+      <HStack gap="xs">
+        <Icon name="shield-checkmark" size={16} color="accent" />
+        <Text variant="label" color="accent" style={styles.fill}>
+          Set aside by today
+        </Text>
+        <Icon name="chevron-forward" size={16} color="accent" />
+      </HStack>
+      <Text isTabular variant="display" maxFontSizeMultiplier={1.3}>
+        {formatMoney(setAsideMinor)}
+      </Text>
+      <Text variant="caption" color="muted">
+        {unpaidYears.length === 0
+          ? 'Your tax reserve for what you have earned so far'
+          : `${formatMoney(currentYear.outstandingMinor)} of tax for this year, ${formatMoney(earlierMinor)} from before`}
+      </Text>
+    </Touchable>
+  );
+}
+
+function UnpaidYearSection({ year }: { year: YearReserve }): ReactNode {
+  const { formatMoney } = useFormatter();
+  const { taxYearStart } = useProfile();
+  return (
+    <>
+      <Touchable
+        onPress={() => router.navigate(getReserveHref(year.taxYear))}
+        style={styles.unpaidYear}
+      >
+        <Text variant="label" color="warning" style={styles.fill}>
+          Unpaid tax for {formatTaxYear(year.taxYear, taxYearStart)}
+        </Text>
+        <Text isTabular variant="label" color="warning">
+          {formatMoney(year.outstandingMinor)}
+        </Text>
+        <Icon name="chevron-forward" size={16} color="warning" />
+      </Touchable>
+      <Divider />
+    </>
+  );
+}
+
+function TotalSection({ year }: { year: YearReserve }): ReactNode {
+  const { formatMoney } = useFormatter();
+  const { taxYearStart, address } = useProfile();
+  const figures = taxKindSchema.options.map((kind) => ({
+    label: getTaxKindLabel(kind, address.country),
+    amountMinor: year.liabilities[kind].yearMinor,
+  }));
+  return (
+    <Touchable onPress={() => router.navigate(getReserveHref(year.taxYear))} style={styles.section}>
+      <HStack wraps gap="none" justify="space-between">
+        <Text variant="label">Reserve total for {formatTaxYear(year.taxYear, taxYearStart)}</Text>
+        <Text isTabular variant="strong">
+          {formatMoney(year.totalMinor)}
+        </Text>
+      </HStack>
+      <HStack gap="sm" style={styles.explanation}>
+        <Text variant="caption" color="muted" style={styles.fill}>
+          If the whole year goes like this
+        </Text>
+        {year.isEarlyEstimate && <StatusPill label="Early estimate" tone="warning" />}
+      </HStack>
+      <Figures figures={figures} />
+    </Touchable>
+  );
+}
+
+export function ReserveCard({ summary }: { summary: ReserveSummary }): ReactNode {
+  return (
+    <Card isFlush aria-label="Tax reserve">
+      <SetAsideSection summary={summary} />
+      {summary.unpaidYears.map((year) => (
+        <UnpaidYearSection key={year.taxYear} year={year} />
+      ))}
+      <TotalSection year={summary.currentYear} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  section: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  explanation: { marginBottom: spacing.xs },
+  unpaidYear: {
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.lg,
+  },
+});
