@@ -131,6 +131,13 @@ describe('cancel and reissue', () => {
     expect((await app.getSummary(replacement)).openMinor).toBe(1_900);
   });
 
+  test('the replacement freezes the moved amount for its PDF', async () => {
+    const { app, invoice } = await openPartlyPaidInvoice();
+    const draft = await app.runCommand(cancelAndReissueInvoice, invoice.id);
+
+    expect((await app.runCommand(finaliseDraft, draft)).snapshot.prepaidMinor).toBe(10_000);
+  });
+
   test('money beyond the total of the replacement is refunded', async () => {
     const { app, invoice } = await openPartlyPaidInvoice();
     const draft = await app.runCommand(cancelAndReissueInvoice, invoice.id);

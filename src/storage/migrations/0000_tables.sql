@@ -129,6 +129,7 @@ CREATE TABLE `document_summaries` (
 	`due_date` text,
 	`recorded_at` integer NOT NULL,
 	`currency` text NOT NULL,
+	`exchange_rate` text,
 	`total_minor` integer NOT NULL,
 	`received_minor` integer NOT NULL,
 	`written_off_minor` integer NOT NULL,

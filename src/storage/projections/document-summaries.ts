@@ -29,11 +29,12 @@ const COPIED_COLUMNS = {
   issueDate: documents.issueDate,
   dueDate: documents.dueDate,
   currency: documents.currency,
+  exchangeRate: documents.exchangeRate,
 };
 
 interface SummarySource extends Pick<
   Document,
-  'createdAt' | 'finalisedAt' | 'grossMinor' | 'exchangeRate' | 'reminder'
+  'createdAt' | 'finalisedAt' | 'grossMinor' | 'reminder'
 > {
   copied: Pick<Document, keyof typeof COPIED_COLUMNS>;
   homeCurrency: string | null;
@@ -61,7 +62,6 @@ function selectSources(db: Database, ids: string[]): Promise<SummarySource[]> {
       createdAt: documents.createdAt,
       finalisedAt: documents.finalisedAt,
       grossMinor: documents.grossMinor,
-      exchangeRate: documents.exchangeRate,
       reminder: documents.reminder,
       homeCurrency: sql<string | null>`json_extract(${documents.snapshot}, '$.homeCurrency')`,
       frozenClientName: sql<string | null>`json_extract(${documents.snapshot}, '$.client.name')`,
@@ -113,7 +113,7 @@ function buildSummary(source: SummarySource, invoicePayments: Payment[]): Docume
     openHomeMinor: convertToHomeCurrency(balance.openMinor, {
       currency: copied.currency,
       homeCurrency: source.homeCurrency ?? copied.currency,
-      exchangeRate: source.exchangeRate,
+      exchangeRate: copied.exchangeRate,
     }),
     reminderLevel: source.reminder?.level ?? null,
     searchText: normaliseSearchText([...searchedValues].join(' ')),

@@ -28,6 +28,7 @@ export const documentSummaries = sqliteTable(
     /** When the document was finalised, or when a draft was created. */
     recordedAt: integer().notNull(),
     currency: text().notNull(),
+    exchangeRate: text(),
     /** The gross total; on a reminder, the amount that it asks for. */
     totalMinor: integer().notNull(),
     // These five are 0 on anything but a finalised invoice.

@@ -107,7 +107,8 @@ export async function planFinalisation(
     replacedInvoice: source,
     defaultRefundMethod: getLatestPaymentMethod(payments),
   };
-  return { document, replacement };
+  const snapshot = { ...document.snapshot, prepaidMinor: replacement.transferredMinor };
+  return { document: { ...document, snapshot }, replacement };
 }
 
 /**

@@ -1,0 +1,42 @@
+import { AmountRow } from '@/components/amount-row';
+import { Card } from '@/components/card';
+import { getTaxLabel } from '@/domain/countries';
+import { hasPrices } from '@/domain/documents/finalisation';
+import { TAX_TREATMENT_LABELS } from '@/domain/documents/tax-treatment';
+import { useFormatter } from '@/providers/use-formatter';
+
+import type { FinalisedDocument } from '@/domain/records/document';
+import type { ReactNode } from 'react';
+
+/** The facts to check before a document is locked. */
+export function FinalisationSummary({ document }: { document: FinalisedDocument }): ReactNode {
+  const { type, currency, dueDate, taxTreatment, snapshot } = document;
+  const { formatDate, formatMoney } = useFormatter();
+  const taxName = getTaxLabel(snapshot.seller.address.country, 'middle');
+  const taxHint =
+    taxTreatment === 'standard'
+      ? `Includes ${formatMoney(document.vatMinor, currency)} ${taxName}`
+      : `${TAX_TREATMENT_LABELS[taxTreatment]}, no ${taxName}`;
+
+  return (
+    <Card>
+      <AmountRow label="Number" value={document.number} />
+      <AmountRow label="Client" value={snapshot.client.name} />
+      <AmountRow label="Issue date" value={formatDate(document.issueDate)} />
+      {dueDate !== null && (
+        <AmountRow
+          label={type === 'estimate' ? 'Valid until' : 'Due date'}
+          value={formatDate(dueDate)}
+        />
+      )}
+      {hasPrices(type) && (
+        <AmountRow
+          variant="total"
+          label="Total"
+          hint={taxHint}
+          value={formatMoney(document.grossMinor, currency)}
+        />
+      )}
+    </Card>
+  );
+}

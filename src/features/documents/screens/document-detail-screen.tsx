@@ -1,0 +1,96 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+
+import { Button } from '@/components/button';
+import { Columns } from '@/components/columns';
+import { EmptyState } from '@/components/empty-state';
+import { QueryView } from '@/components/query-view';
+import { Row, RowGroup } from '@/components/row';
+import { Screen } from '@/components/screen';
+import { closeScreen } from '@/components/screen-header';
+import { DocumentPreview } from '@/features/pdf/components/document-preview';
+import { useToday } from '@/providers/today-provider';
+import { useLiveQuery } from '@/providers/use-live-query';
+
+import { DetailNotices } from '../components/detail-notices';
+import { DetailSheet } from '../components/detail-sheet';
+import { HistorySection } from '../components/history-section';
+import { PaymentsSection } from '../components/payments-section';
+import { RelatedSection } from '../components/related-section';
+import { StatusCard } from '../components/status-card';
+import { useCommandHandlers, type SheetRequest } from '../hooks/use-command-handlers';
+import { findDocumentDetail, type DocumentDetail } from '../repositories/document-detail';
+import { getDetailCommands } from '../view/commands';
+import { getDocumentTitle } from '../view/labels';
+
+function DocumentDetailView({ detail }: { detail: DocumentDetail }): ReactNode {
+  const { summary } = detail;
+  const [sheetRequest, setSheetRequest] = useState<SheetRequest | null>(null);
+  const { prominent, remaining } = getDetailCommands(detail, useToday());
+  const handlers = useCommandHandlers(detail, setSheetRequest);
+
+  return (
+    <Screen title={getDocumentTitle(summary)} subtitle={summary.clientName ?? 'No client yet'}>
+      <StatusCard summary={summary}>
+        {prominent.length > 0 && (
+          <Columns minWidth={155}>
+            {prominent.map(({ name, label }, index) => (
+              <Button
+                key={name}
+                label={label}
+                variant={index === 0 ? 'primary' : 'secondary'}
+                onPress={handlers[name]}
+              />
+            ))}
+          </Columns>
+        )}
+      </StatusCard>
+      <DetailNotices detail={detail} onRefund={handlers.refund} />
+      <DocumentPreview documentId={summary.id} />
+      <PaymentsSection detail={detail} />
+      <HistorySection detail={detail} />
+      <RelatedSection detail={detail} />
+      <RowGroup title="Actions">
+        {remaining.map(({ name, label, icon, isDestructive, disabledReason }) => (
+          <Row
+            key={name}
+            title={label}
+            icon={icon}
+            tone={isDestructive ? 'danger' : 'accent'}
+            hasChevron={false}
+            disabledReason={disabledReason}
+            onPress={handlers[name]}
+          />
+        ))}
+      </RowGroup>
+      {sheetRequest && (
+        <DetailSheet request={sheetRequest} detail={detail} onClose={() => setSheetRequest(null)} />
+      )}
+    </Screen>
+  );
+}
+
+function MissingDocumentView(): ReactNode {
+  return (
+    <Screen title="Document">
+      <EmptyState
+        icon="document-outline"
+        title="This document is not here"
+        message="It was a draft that has been deleted, or it has not synced to this phone yet."
+        action={{ label: 'Go back', variant: 'secondary', onPress: closeScreen }}
+      />
+    </Screen>
+  );
+}
+
+export function DocumentDetailScreen(): ReactNode {
+  const { documentId } = useLocalSearchParams<{ documentId: string }>();
+  const query = useLiveQuery(['document-detail', documentId], (db) =>
+    findDocumentDetail(db, documentId),
+  );
+  return (
+    <QueryView query={query} screenTitle="Document">
+      {(detail) => (detail ? <DocumentDetailView detail={detail} /> : <MissingDocumentView />)}
+    </QueryView>
+  );
+}
