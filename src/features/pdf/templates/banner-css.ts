@@ -13,8 +13,8 @@ export const BANNER_CSS = `
   .recipient strong { font-size: 11pt; line-height: 1.4; }
   .facts { margin-top: -2pt; line-height: 15pt; }
   .lines th { border-bottom: 1.5pt solid var(--accent); }
-  .lines td { border-bottom: 0.75pt solid var(--rule); }
-  .lines td.number:last-child { font-weight: 600; }
+  .line td { border-bottom: 0.75pt solid var(--rule); }
+  .line td.number:last-child { font-weight: 600; }
   .subtotals { padding-bottom: 6pt; border-bottom: 1.5pt solid var(--accent); }
   .total { font-size: 10.5pt; color: var(--accent); }
   .payment {

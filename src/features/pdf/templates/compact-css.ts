@@ -2,7 +2,7 @@
 export const COMPACT_CSS = `
   :root {
     --inset: 8pt; --side-width: 200pt; --row-padding: 2.25pt; --row-inset: 8pt;
-    --section-gap: 10pt; --footer-height: 38pt;
+    --section-gap: 10pt; --footer-height: 28pt;
   }
   body { font-size: 8.25pt; line-height: 1.42; }
   header {
@@ -25,8 +25,8 @@ export const COMPACT_CSS = `
   .introduction { margin-bottom: 12pt; }
   .lines thead tr { background: var(--fill); }
   .lines th { padding-block: 4pt; color: var(--on-fill); }
-  .lines tbody tr:nth-child(even) { background: var(--tint); }
-  .lines tr:last-child td { border-bottom: 0.75pt solid var(--rule); }
+  .striped { background: var(--tint); }
+  .closing .line td { border-bottom: 0.75pt solid var(--rule); }
   .summary { padding-top: 5pt; }
   .subtotals { margin-bottom: 4pt; line-height: 1.65; }
   .total { margin: 0 calc(-1 * var(--inset)); padding: 4pt var(--inset); background: var(--tint); color: var(--accent); }

@@ -50,21 +50,20 @@ function renderNotes({ notes, wording }: DocumentView): Html | null {
   </div>`;
 }
 
-/** Renders the totals, with short notes beside them and long notes below. */
-function renderSummary(view: DocumentView, totals: TotalsView): Html {
-  const { subtotals, total, conversions, taxNote } = totals;
-  const hasLongNotes = isLongText(view.notes);
+function renderTotals(
+  { subtotals, total, conversions, taxNote }: TotalsView,
+  notes: Html | null,
+): Html {
   const lists = [
     renderDefinitionList('subtotals', subtotals),
     renderDefinitionList('total', [total]),
     renderDefinitionList('conversions', conversions),
   ];
   return html`<section class="summary">
-      ${!hasLongNotes && renderNotes(view)}
+      ${notes}
       <div class="totals">${lists}</div>
     </section>
-    ${taxNote && html`<p class="tax-note">${renderUserText(taxNote)}</p>`}
-    ${hasLongNotes && renderNotes(view)}`;
+    ${taxNote && html`<p class="tax-note">${renderUserText(taxNote)}</p>`}`;
 }
 
 function renderPayment(payment: PaymentView, wording: Wording): Html {
@@ -86,11 +85,12 @@ function renderPayment(payment: PaymentView, wording: Wording): Html {
   </section>`;
 }
 
-function renderSignature(wording: Wording): Html {
-  return html`<section class="signature">
-    <strong>${wording.receiptConfirmation}</strong>
-    <div>${renderTextLines(wording.signatureFields)}</div>
-  </section>`;
+function renderSignature(wording: Wording, notes: Html | null): Html {
+  return html`${notes}
+    <section class="signature">
+      <strong>${wording.receiptConfirmation}</strong>
+      <div>${renderTextLines(wording.signatureFields)}</div>
+    </section>`;
 }
 
 function renderFooter({ addressLines, contactLines, taxLines }: PartyView): Html {
@@ -103,15 +103,17 @@ function renderFooter({ addressLines, contactLines, taxLines }: PartyView): Html
 /** Renders the one structure that every template styles. */
 export function renderDocumentBody(view: DocumentView, logoUri: string | null): Html {
   const { wording, seller, introduction, totals, payment } = view;
+  const hasLongNotes = isLongText(view.notes);
+  const shortNotes = hasLongNotes ? null : renderNotes(view);
+  const summary = totals ? renderTotals(totals, shortNotes) : renderSignature(wording, shortNotes);
   const sections = [
     view.isDraft && html`<div class="watermark" aria-hidden="true">${wording.draft}</div>`,
     renderHeader(view, logoUri),
     introduction && html`<p class="introduction">${renderUserText(introduction)}</p>`,
-    renderTable(view.table),
-    totals ? renderSummary(view, totals) : renderNotes(view),
+    renderTable(view.table, summary),
+    hasLongNotes && renderNotes(view),
     payment && renderPayment(payment, wording),
-    view.hasSignature && renderSignature(wording),
+    renderFooter(seller),
   ];
-  return html`<main>${sections}</main>
-    ${renderFooter(seller)}`;
+  return html`${sections}`;
 }

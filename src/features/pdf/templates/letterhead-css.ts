@@ -11,7 +11,7 @@ export const LETTERHEAD_CSS = `
   h1 { font-size: 21pt; }
   .document-number { margin-left: 2pt; color: var(--muted); }
   .lines th { border-bottom: 0.75pt solid var(--accent); }
-  .lines td { border-bottom: 0.75pt solid var(--rule); }
+  .line td { border-bottom: 0.75pt solid var(--rule); }
   .subtotals { padding-bottom: 6pt; border-bottom: 0.75pt solid var(--accent); }
   .total dd { color: var(--accent); }
   figure { gap: 0; margin-right: -7pt; }

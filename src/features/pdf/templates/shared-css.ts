@@ -1,11 +1,11 @@
 /**
  * The rules that all templates share. Everything is in normal flow, without fixed heights, so that
- * no print engine clips it. The minimum height of `main` moves the footer to the bottom of a
- * single page.
+ * no print engine clips it. The footer clears an invisible float, which moves it to the bottom of
+ * a single page.
  */
 export const SHARED_CSS = `
-  :root { --side-width: 205pt; --column-gap: 14pt; --row-inset: 0pt; --footer-height: 56pt; }
-  main { min-height: calc(var(--page-height) - var(--footer-height)); }
+  :root { --side-width: 205pt; --column-gap: 14pt; --row-inset: 0pt; --footer-height: 48pt; }
+  .page::before { content: ''; float: left; height: calc(var(--page-height) - var(--footer-height)); margin-left: calc(-1 * var(--inset)); }
   h2, th { font-size: 7.5pt; color: var(--accent); }
   h2 { margin-bottom: 3pt; }
   dt { color: var(--muted); }
@@ -28,11 +28,12 @@ export const SHARED_CSS = `
   .introduction { max-width: 430pt; margin-bottom: 18pt; font-size: 1.06em; }
 
   .lines { width: calc(100% + 2 * var(--row-inset)); margin: 0 calc(-1 * var(--row-inset)); }
-  .lines th, .lines td { padding: var(--row-padding) 0 var(--row-padding) var(--column-gap); }
-  .lines.dense { --column-gap: 7pt; font-size: 7.5pt; }
+  .line th, .line td { padding: var(--row-padding) 0 var(--row-padding) var(--column-gap); }
+  .dense .line { --column-gap: 7pt; font-size: 7.5pt; }
   .lines th { white-space: nowrap; }
   .lines tr > :first-child { padding-left: var(--row-inset); }
   .lines tr > :last-child { padding-right: var(--row-inset); }
+  .closing { break-inside: avoid; }
   .lines .breakable { break-inside: auto; }
   .lines .position, .lines .quantity { white-space: nowrap; font-variant-numeric: tabular-nums; }
   .lines .description { width: 100%; padding-left: 8pt; }
@@ -43,7 +44,8 @@ export const SHARED_CSS = `
   td.position, td.unit, .details { color: var(--muted); }
   .details { font-size: 0.92em; }
 
-  .summary { display: flex; gap: 28pt; padding-top: 7pt; break-before: avoid; break-inside: avoid; }
+  .summary { display: flex; gap: 28pt; padding-top: 7pt; }
+  .summary-row { break-before: avoid; }
   .totals { flex: none; min-width: var(--side-width); margin-left: auto; }
   .totals dd { white-space: nowrap; }
   .subtotals { margin-bottom: 5pt; line-height: 1.7; }
@@ -52,7 +54,7 @@ export const SHARED_CSS = `
   .total dt { color: inherit; }
   .total dd { font-size: 1.45em; letter-spacing: -0.015em; }
   .conversions { margin-top: 6pt; font-size: 8pt; color: var(--muted); }
-  .tax-note { margin-top: 12pt; break-before: avoid; }
+  .tax-note { margin-top: 12pt; }
   .notes { max-width: 430pt; margin-top: var(--section-gap); }
   .summary .notes { margin-top: 2pt; }
 
@@ -67,12 +69,12 @@ export const SHARED_CSS = `
   figure svg { width: 80pt; height: 80pt; }
   figcaption { width: 56pt; font-size: 7pt; line-height: 1.35; text-align: right; color: var(--muted); }
 
-  .signature { padding-top: 30pt; break-before: avoid; break-inside: avoid; }
+  .signature { padding-top: 30pt; }
   .signature div { display: grid; grid-template-columns: 1fr 2fr 2fr; gap: 18pt; margin-top: 40pt; }
   .signature p { padding-top: 3pt; border-top: 0.75pt solid var(--muted); font-size: 7.5pt; color: var(--muted); }
 
   footer {
-    display: flex; justify-content: space-between; gap: 0 18pt;
+    clear: both; display: flex; justify-content: space-between; gap: 0 18pt;
     margin-top: 10pt; padding-top: 8pt; border-top: 0.75pt solid var(--rule);
     font-size: 7.5pt; color: var(--muted); break-before: avoid; break-inside: avoid;
   }

@@ -32,24 +32,38 @@ function renderCell({ kind, text }: TableCell): Html {
   return html`<td class="${kind}"><p>${text}</p></td>`;
 }
 
-function renderRow(cells: TableCell[]): Html {
-  const isBreakable = cells.some(({ text }) => isLongText(text));
-  return html`<tr class="${isBreakable && 'breakable'}">
+function isLongRow(cells: TableCell[]): boolean {
+  return cells.some(({ text }) => isLongText(text));
+}
+
+function renderRow(cells: TableCell[], index: number): Html {
+  return html`<tr class="line ${index % 2 === 1 && 'striped'} ${isLongRow(cells) && 'breakable'}">
     ${cells.map(renderCell)}
   </tr>`;
 }
 
-export function renderTable(table: TableView): Html {
+/**
+ * Renders the table, ending with `summary`. That shares an unbreakable group with the last row,
+ * because Chromium honours `break-before: avoid` after a table on the table's first page only.
+ */
+export function renderTable(table: TableView, summary: Html): Html {
   const { headings, rows } = table;
   const isDense = measureFigureLength(table) > MAX_FIGURE_LENGTH;
+  const renderedRows = rows.map(renderRow);
   return html`<table class="lines ${isDense && 'dense'}">
     <thead>
-      <tr>
+      <tr class="line">
         ${headings.map(({ kind, text }) => html`<th class="${kind}">${text}</th>`)}
       </tr>
     </thead>
     <tbody>
-      ${rows.map(renderRow)}
+      ${renderedRows.slice(0, -1)}
+    </tbody>
+    <tbody class="closing ${rows.slice(-1).some(isLongRow) && 'breakable'}">
+      ${renderedRows.slice(-1)}
+      <tr class="summary-row">
+        <td colspan="${headings.length}">${summary}</td>
+      </tr>
     </tbody>
   </table>`;
 }

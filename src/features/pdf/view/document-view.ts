@@ -33,10 +33,10 @@ export interface DocumentView {
   totalCaption: string;
   introduction: string;
   table: TableView;
+  /** Null on a delivery note, which has a line to sign instead. */
   totals: TotalsView | null;
   notes: string;
   payment: PaymentView | null;
-  hasSignature: boolean;
 }
 
 /** Returns the name of the document's kind in its own language. */
@@ -99,6 +99,5 @@ export function buildDocumentView(document: FinalisedDocument, isDraft = false):
     totals,
     notes: document.type === 'reminder' ? '' : document.notes.trim(),
     payment: buildPaymentView(document, locale, isDraft),
-    hasSignature: document.type === 'delivery_note',
   };
 }
