@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 
 import { QueryView } from '@/components/query-view';
-import { useInitialQuery } from '@/providers/use-initial-query';
+import { useSnapshotQuery } from '@/providers/use-snapshot-query';
 import { getRecord } from '@/storage/records';
 
 import { CashEntryForm } from '../components/cash-entry-form';
@@ -11,7 +11,7 @@ import type { ReactNode } from 'react';
 
 export function EditCashEntryScreen(): ReactNode {
   const { entryId, ...parameters } = useLocalSearchParams<{ entryId?: string }>();
-  const query = useInitialQuery(async (db) =>
+  const query = useSnapshotQuery(['cashEntry', entryId], async (db) =>
     entryId ? getRecord(db, 'cashEntry', entryId) : null,
   );
   return (

@@ -5,7 +5,7 @@ import { getTaxYear } from '@/domain/dates';
 import { getTaxSettings } from '@/features/taxes/repositories/tax-settings';
 import { useProfile } from '@/providers/profile-context';
 import { useToday } from '@/providers/today-provider';
-import { useInitialQuery } from '@/providers/use-initial-query';
+import { useSnapshotQuery } from '@/providers/use-snapshot-query';
 import { getRecord } from '@/storage/records';
 
 import { TripForm } from '../components/trip-form';
@@ -16,7 +16,7 @@ import type { ReactNode } from 'react';
 export function EditTripScreen(): ReactNode {
   const { tripId } = useLocalSearchParams<{ tripId?: string }>();
   const taxYear = getTaxYear(useToday(), useProfile().taxYearStart);
-  const query = useInitialQuery(async (db) => {
+  const query = useSnapshotQuery(['trip', tripId], async (db) => {
     if (tripId) {
       const trip = await getRecord(db, 'trip', tripId);
       return { trip, latestTrip: null, distanceUnit: trip.distanceUnit };
