@@ -1,8 +1,12 @@
+import { PROFILE_ID } from '@/domain/records/profile';
 import { ENTITY_NAMES, type EntityName, type EntityRecord } from '@/protocol/entities';
 import { cryptography } from '@/services/device/cryptography';
+import { findRecord } from '@/storage/records';
 import { openStore } from '@/storage/store';
 
+import { saveSampleBusiness } from './sample/sample-business';
 import { clock } from './stand-ins/clock';
+import { takeUrlParameter } from './url-parameters';
 
 import type { SqlDriver } from '@/storage/driver';
 import type { Transaction } from '@/storage/transaction';
@@ -26,15 +30,22 @@ export async function saveRecordsByEntity(
   }
 }
 
-/** Stores a test's records before the first render, so that a deep link finds them. */
+/** Stores the requested records before the first render, so that a deep link finds them. */
 export async function seedDatabase(driver: SqlDriver): Promise<void> {
+  const isSampleRequested = takeUrlParameter('sample') !== null;
   const recordsJson = await window.takeInitialRecords?.();
-  if (!recordsJson) return;
+  if (!isSampleRequested && !recordsJson) return;
+
   const store = await openStore({
     driver,
     getNow: clock.getNow,
     createId: cryptography.createId,
     createBackup: async () => undefined,
   });
-  await store.write((tx) => saveRecordsByEntity(tx, JSON.parse(recordsJson)));
+  if (isSampleRequested) {
+    const profile = await store.read((db) => findRecord(db, 'profile', PROFILE_ID));
+    if (profile === null) await saveSampleBusiness(store);
+    else console.warn('?sample needs an empty database. Run billwren.eraseLocalData() first.');
+  }
+  if (recordsJson) await store.write((tx) => saveRecordsByEntity(tx, JSON.parse(recordsJson)));
 }

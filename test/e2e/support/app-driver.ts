@@ -18,6 +18,13 @@ export function createAppDriver(page: Page) {
     );
   }
 
+  async function launchApp(path: string, parameters: Record<string, string>) {
+    const url = new URL(path, getDevUrl('app'));
+    for (const [name, value] of Object.entries(parameters)) url.searchParams.set(name, value);
+    await page.goto(url.href);
+    await waitUntilBooted();
+  }
+
   return {
     /**
      * Launches a fresh installation, once per page. `profile` overrides fields of the default
@@ -27,11 +34,12 @@ export function createAppDriver(page: Page) {
       const profiles = profile === null ? [] : [buildProfile(profile)];
       const pendingRecords = [JSON.stringify({ profile: profiles, ...records })];
       await page.exposeFunction('takeInitialRecords', () => pendingRecords.pop() ?? null);
-      const url = new URL(path, getDevUrl('app'));
-      url.searchParams.set('now', today);
-      await page.goto(url.href);
-      await waitUntilBooted();
+      await launchApp(path, { now: today });
     },
+
+    /** Launches a fresh installation that holds the sample business. */
+    openSample: ({ path = '/', today = '2027-01-07' } = {}) =>
+      launchApp(path, { now: today, sample: '' }),
 
     /** Restarts the app with its stored data, at `path` or at the current route. */
     async relaunch(path?: string) {
