@@ -1,13 +1,11 @@
-import { once } from 'node:events';
-
 import { createGoogleIssuer } from './auth/id-token';
-import { runCommand } from './commands/run-command';
+import { runCommand, waitForShutdownSignal } from './commands/run-command';
 import { parseConfig, serverConfigSchema } from './config';
 import { startServer } from './start-server';
 
 runCommand(async () => {
   const config = parseConfig(serverConfigSchema, process.env);
   const server = await startServer({ config, idTokenIssuer: createGoogleIssuer() });
-  await Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]);
+  await waitForShutdownSignal();
   await server.close();
 });

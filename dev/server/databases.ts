@@ -31,3 +31,9 @@ export async function ensureDatabase(name: string): Promise<string> {
 export async function dropDatabase(name: string): Promise<void> {
   await runStatement(`drop database if exists ${escapeIdentifier(name)} with (force)`);
 }
+
+/** Returns the database that DATABASE_URL names, or else the development default. */
+export function getDevDatabaseName(): string {
+  const { DATABASE_URL } = process.env;
+  return (DATABASE_URL && new URL(DATABASE_URL).pathname.slice(1)) || 'billwren_dev';
+}

@@ -1,33 +1,35 @@
-import { createLocalJWKSet, exportJWK, generateKeyPair, SignJWT, type JWTPayload } from 'jose';
+import { createLocalJWKSet, type JWTPayload } from 'jose';
+import { OAuth2Issuer } from 'oauth2-mock-server';
+
+import { LOCAL_CLIENT_ID } from '../test-logins';
 
 import type { IdTokenIssuer } from '../../server/auth/id-token';
 
-export const LOCAL_CLIENT_ID = 'billwren-local';
 const ISSUER_NAME = 'https://identity.billwren.test';
-const TOKEN_LIFETIME_SECONDS = 3600;
 
 /** Stands in for Google. Its signing key exists only in this process. */
 export interface LocalIssuer extends IdTokenIssuer {
+  oauthIssuer: OAuth2Issuer;
   /** Signs an ID token for the account `email`. `claims` override the valid defaults. */
   issueIdToken(email: string, claims?: JWTPayload): Promise<string>;
 }
 
+export function buildIdentityClaims(email: string): JWTPayload {
+  return { sub: `local:${email}`, email, email_verified: true };
+}
+
 export async function createLocalIssuer(): Promise<LocalIssuer> {
-  const { publicKey, privateKey } = await generateKeyPair('RS256');
+  const oauthIssuer = new OAuth2Issuer();
+  oauthIssuer.url = ISSUER_NAME;
+  await oauthIssuer.keys.generate('RS256', { kid: 'local' });
   return {
     names: [ISSUER_NAME],
-    getKey: createLocalJWKSet({ keys: [await exportJWK(publicKey)] }),
+    getKey: createLocalJWKSet({ keys: oauthIssuer.keys.toJSON() }),
+    oauthIssuer,
     issueIdToken: (email, claims) =>
-      new SignJWT({
-        iss: ISSUER_NAME,
-        aud: LOCAL_CLIENT_ID,
-        sub: `local:${email}`,
-        exp: Math.floor(Date.now() / 1000) + TOKEN_LIFETIME_SECONDS,
-        email,
-        email_verified: true,
-        ...claims,
-      })
-        .setProtectedHeader({ alg: 'RS256' })
-        .sign(privateKey),
+      oauthIssuer.buildToken({
+        scopesOrTransform: (_header, payload) =>
+          Object.assign(payload, { aud: LOCAL_CLIENT_ID }, buildIdentityClaims(email), claims),
+      }),
   };
 }

@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
 import { dropDatabase, ensureDatabase } from './databases';
-import { createLocalIssuer, LOCAL_CLIENT_ID, type LocalIssuer } from './local-issuer';
+import { createLocalIssuer, type LocalIssuer } from './local-issuer';
 import { parseConfig, serverConfigSchema, type Environment } from '../../server/config';
 import { startServer, type RunningServer, type ServerOptions } from '../../server/start-server';
+import { LOCAL_CLIENT_ID } from '../test-logins';
 
 export interface LocalServerOptions extends Omit<ServerOptions, 'config' | 'idTokenIssuer'> {
   /** A database that outlives the server. Without it, a temporary one is dropped on close. */

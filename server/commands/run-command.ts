@@ -18,3 +18,11 @@ export function runDatabaseCommand(command: (db: Database) => Promise<void>): vo
     await command(db).finally(close);
   });
 }
+
+/** The handlers stay installed, as npm and tsx forward a signal that the process also receives. */
+export function waitForShutdownSignal(): Promise<void> {
+  return new Promise((resolve) => {
+    process.on('SIGINT', () => resolve());
+    process.on('SIGTERM', () => resolve());
+  });
+}

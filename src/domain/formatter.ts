@@ -11,6 +11,8 @@ export interface Formatter {
   formatNumber(scaledValue: number, scale?: number): string;
   formatPercent(percentE3: number): string;
   formatDate(date: IsoDate, options?: Intl.DateTimeFormatOptions): string;
+  /** Formats milliseconds since the Unix epoch as a date and time in the device's time zone. */
+  formatInstant(instant: number): string;
 }
 
 const MEDIUM_DATE: Intl.DateTimeFormatOptions = { day: 'numeric', month: 'short', year: 'numeric' };
@@ -55,5 +57,12 @@ export function createFormatter(locale: string, defaultCurrency: string): Format
       ),
     formatDate: (date, options = MEDIUM_DATE) =>
       getDateFormat(locale, { ...options, timeZone: 'UTC' }).format(new Date(date)),
+    // Not cached, because an instance keeps the time zone in which it was created.
+    formatInstant: (instant) =>
+      new Date(instant).toLocaleString(locale, {
+        ...MEDIUM_DATE,
+        hour: 'numeric',
+        minute: '2-digit',
+      }),
   };
 }

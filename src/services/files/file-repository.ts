@@ -21,10 +21,10 @@ export interface FileRepository extends Pick<LocalFiles, 'deleteUnreferencedFile
 
 export function createFileRepository(
   store: Store,
-  { fileStore, cryptography }: Pick<Services, 'fileStore' | 'cryptography'>,
+  { fileStore, cryptography, clock }: Pick<Services, 'fileStore' | 'cryptography' | 'clock'>,
   api: Pick<ApiClient, 'uploadFile' | 'downloadFile'>,
 ): FileRepository {
-  const localFiles = createLocalFiles(store, fileStore);
+  const localFiles = createLocalFiles(store, fileStore, clock);
   const activeDownloads = new Map<string, Promise<FileContent | null>>();
 
   async function downloadFile(fileId: string): Promise<FileContent | null> {

@@ -4,7 +4,7 @@ import { isAnyOf } from '@/storage/sql-helpers';
 
 import { findStoredFile, listUnreferencedFiles, type StoredFile } from './file-queries';
 
-import type { FileContent, FileStore } from '../services';
+import type { Clock, FileContent, FileStore } from '../services';
 import type { Store } from '@/storage/store';
 
 /** A form can hold a file's id for some time before it saves the record that refers to it. */
@@ -14,10 +14,10 @@ const UNREFERENCED_RETENTION_MS = 24 * 60 * 60 * 1000;
 export interface LocalFiles {
   writeFile(id: string, file: FileContent, uploadState: StoredFile['uploadState']): Promise<void>;
   readFile(fileId: string): Promise<FileContent | null>;
-  deleteUnreferencedFiles(now: number): Promise<void>;
+  deleteUnreferencedFiles(): Promise<void>;
 }
 
-export function createLocalFiles(store: Store, fileStore: FileStore): LocalFiles {
+export function createLocalFiles(store: Store, fileStore: FileStore, clock: Clock): LocalFiles {
   // Without it, a deletion could remove content that is being saved again.
   const enqueueJob = createJobQueue();
 
@@ -39,9 +39,9 @@ export function createLocalFiles(store: Store, fileStore: FileStore): LocalFiles
       return bytes ? { bytes, mimeType: row.mimeType } : null;
     },
 
-    deleteUnreferencedFiles: (now) =>
+    deleteUnreferencedFiles: () =>
       enqueueJob(async () => {
-        const savedBefore = now - UNREFERENCED_RETENTION_MS;
+        const savedBefore = clock.getNow() - UNREFERENCED_RETENTION_MS;
         const rows = await store.read((db) => listUnreferencedFiles(db, savedBefore));
         const fileIds = rows.map((row) => row.id);
         if (fileIds.length === 0) return;

@@ -1,6 +1,7 @@
 import { and, eq, inArray, isNotNull, isNull, or, sql } from 'drizzle-orm';
 import { z } from 'zod';
 
+import { groupBy } from '@/domain/collections';
 import { MONEY_ENTITIES } from '@/protocol/sync';
 import { defineLocalValue } from '@/storage/local-values';
 import { documents } from '@/storage/schema/documents';
@@ -23,21 +24,15 @@ export const isAwaitingPush = and(isDirty, isNull(syncStates.rejection));
 const isRejected = and(isDirty, isNotNull(syncStates.rejection));
 
 export function groupByEntity<T extends { entity: EntityName }>(items: T[]): Map<EntityName, T[]> {
-  const groups = new Map<EntityName, T[]>();
-  for (const item of items) {
-    const group = groups.get(item.entity);
-    if (group) group.push(item);
-    else groups.set(item.entity, [item]);
-  }
-  return groups;
+  return groupBy(items, (item) => item.entity);
 }
 
 export function countRecordsAwaitingPush(db: Database): Promise<number> {
   return db.$count(syncStates, isAwaitingPush);
 }
 
-export function listRejectedRecords(db: Database, limit: number): Promise<SyncState[]> {
-  return db.select().from(syncStates).where(isRejected).orderBy(syncStates.updatedAt).limit(limit);
+export function listRejectedRecords(db: Database): Promise<SyncState[]> {
+  return db.select().from(syncStates).where(isRejected).orderBy(syncStates.updatedAt);
 }
 
 /** Whether an amount that depends on the home currency has not reached the server yet. */

@@ -1,0 +1,1 @@
+export { NumberSeriesScreen as default } from '@/features/account/screens/number-series-screen';

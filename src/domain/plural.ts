@@ -1,0 +1,4 @@
+/** Returns "1 file" or "2 files". `noun` must form its plural with an s. */
+export function formatCount(count: number, noun: string): string {
+  return `${count} ${noun}${count === 1 ? '' : 's'}`;
+}
