@@ -1,10 +1,12 @@
-import { createContext, use, useEffect, useEffectEvent, useId, type ReactNode } from 'react';
-import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
+import { createContext, use, useEffect, useId, type ReactNode } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 
 import { QueriesActiveContext } from '@/providers/use-live-query';
 import { useColors } from '@/theme/use-colors';
+
+import { useAndroidBack } from './use-android-back';
 
 export const OVERLAY_ANIMATION_MS = 200;
 
@@ -44,15 +46,7 @@ export function Overlay({ role, label, onDismiss, children }: OverlayProps): Rea
     return () => setOverlayIds((ids) => ids.filter((id) => id !== overlayId));
   }, [isScreenFocused, overlayId, setOverlayIds]);
 
-  const handleBackPress = useEffectEvent(() => {
-    onDismiss();
-    return true;
-  });
-  useEffect(() => {
-    if (!isTopmost || Platform.OS !== 'android') return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
-    return () => subscription.remove();
-  }, [isTopmost]);
+  useAndroidBack(isTopmost, onDismiss);
 
   return (
     <Portal>

@@ -10,8 +10,6 @@ import { fontAssets } from '@/theme/typography';
 
 import { OverlayHost } from './overlay-host';
 
-void SplashScreen.preventAutoHideAsync();
-
 /** Everything that the shared components need. It depends on neither the router nor the database. */
 export function UiProvider({ children }: PropsWithChildren): ReactNode {
   const [areFontsLoaded, fontError] = useFonts({ ...fontAssets, ...Ionicons.font });

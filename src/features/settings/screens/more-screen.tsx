@@ -1,7 +1,7 @@
-import { router } from 'expo-router';
-
-import { Row, RowGroup } from '@/components/row';
+import { RowGroup } from '@/components/row';
 import { Screen } from '@/components/screen';
+
+import { LinkRow } from '../components/link-row';
 
 import type { ReactNode } from 'react';
 
@@ -9,60 +9,55 @@ export function MoreScreen(): ReactNode {
   return (
     <Screen title="More">
       <RowGroup>
-        <Row
+        <LinkRow
           icon="pricetags-outline"
           title="Catalog"
           subtitle="Your products and services"
-          onPress={() => router.navigate('/catalog')}
+          href="/catalog"
         />
       </RowGroup>
       <RowGroup title="Books">
-        <Row
+        <LinkRow
           icon="receipt-outline"
           title="Expenses"
           subtitle="Purchases and receipts"
-          onPress={() => router.navigate('/expenses')}
+          href="/expenses"
         />
-        <Row
+        <LinkRow
           icon="wallet-outline"
           title="Cashbook"
           subtitle="Cash in and out"
-          onPress={() => router.navigate('/cashbook')}
+          href="/cashbook"
         />
-        <Row
-          icon="car-outline"
-          title="Trips"
-          subtitle="Business journeys"
-          onPress={() => router.navigate('/trips')}
-        />
-        <Row
+        <LinkRow icon="car-outline" title="Trips" subtitle="Business journeys" href="/trips" />
+        <LinkRow
           icon="home-outline"
           title="Home office"
           subtitle="Days worked from home"
-          onPress={() => router.navigate('/home-office')}
+          href="/home-office"
         />
       </RowGroup>
       <RowGroup title="Reports">
-        <Row
+        <LinkRow
           icon="pie-chart-outline"
           title="Taxes"
           subtitle="Reserve, profit and returns"
-          onPress={() => router.navigate('/taxes')}
+          href="/taxes"
         />
-        <Row
+        <LinkRow
           icon="share-outline"
           title="Export"
           subtitle="Files for your accountant"
-          onPress={() => router.navigate('/export')}
+          href="/export"
         />
       </RowGroup>
       <RowGroup>
-        <Row
+        <LinkRow
           icon="settings-outline"
           tone="neutral"
           title="Settings"
           subtitle="Your business and this app"
-          onPress={() => router.navigate('/settings')}
+          href="/settings"
         />
       </RowGroup>
     </Screen>

@@ -1,0 +1,1 @@
+export { DefaultsScreen as default } from '@/features/settings/screens/defaults-screen';

@@ -1,0 +1,1 @@
+export { TaxModeScreen as default } from '@/features/settings/screens/tax-mode-screen';

@@ -1,0 +1,1 @@
+export { LogoScreen as default } from '@/features/settings/screens/logo-screen';

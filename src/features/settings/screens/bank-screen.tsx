@@ -1,0 +1,37 @@
+import { friendlyFormatIBAN } from 'ibantools';
+
+import { TextField } from '@/components/form/text-field';
+import { useZodForm } from '@/components/form/use-zod-form';
+import { Text } from '@/components/text';
+import { useProfile } from '@/providers/profile-context';
+
+import { IbanField, PaymentDetailsField } from '../components/business-fields';
+import { SettingsForm } from '../components/settings-form';
+import { updateProfile } from '../repositories/profile';
+import { bankFormSchema } from '../validation/bank-form';
+
+import type { ReactNode } from 'react';
+
+export function BankScreen(): ReactNode {
+  const { iban, bic, paymentDetails } = useProfile();
+  const form = useZodForm(bankFormSchema, {
+    iban: friendlyFormatIBAN(iban) ?? '',
+    bic,
+    paymentDetails,
+  });
+
+  return (
+    <SettingsForm title="Bank details" form={form} command={updateProfile}>
+      <Text color="muted">New invoices and reminders tell your clients to pay here.</Text>
+      <IbanField />
+      <TextField
+        control={form.control}
+        name="bic"
+        label="BIC"
+        kind="code"
+        hint="Clients abroad may need it."
+      />
+      <PaymentDetailsField />
+    </SettingsForm>
+  );
+}
