@@ -24,8 +24,8 @@ interface PaymentEntrySheetProps extends InvoiceSheetProps {
   /** Precedes the home currency in the label of the second amount. */
   homeAmountLabel: string;
   defaultEntry: Omit<PaymentEntry, 'date'>;
-  /** Describes the effect of the entry, whenever the form holds a valid one. */
-  renderEffect(entry: PaymentEntry): ReactNode;
+  /** `entry` is null while the form is invalid. */
+  renderEffect(entry: PaymentEntry | null): ReactNode;
   onSave(entry: PaymentEntry): Promise<void>;
 }
 
@@ -98,7 +98,7 @@ export function PaymentEntrySheet({
         label="Method"
         options={PAYMENT_METHOD_OPTIONS}
       />
-      {validValues && renderEffect(toEntry(validValues))}
+      {renderEffect(validValues ? toEntry(validValues) : null)}
     </FormSheet>
   );
 }

@@ -1,8 +1,7 @@
-import { AmountRow } from '@/components/amount-row';
 import { Banner } from '@/components/banner';
 import { getLatestPaymentMethod } from '@/domain/payments/clearing';
-import { useFormatter } from '@/providers/use-formatter';
 
+import { PaymentEffect } from './payment-effect';
 import { PaymentEntrySheet } from './payment-entry-sheet';
 import { useSavePayment } from '../hooks/use-save-payment';
 import { recordPayment, recordRefund } from '../repositories/payments';
@@ -12,7 +11,6 @@ import type { Payment } from '@/domain/records/payment';
 import type { ReactNode } from 'react';
 
 export function PaymentSheet({ invoice, onClose }: InvoiceSheetProps): ReactNode {
-  const { formatMoney } = useFormatter();
   const savePayment = useSavePayment(invoice.currency);
   return (
     <PaymentEntrySheet
@@ -23,16 +21,7 @@ export function PaymentSheet({ invoice, onClose }: InvoiceSheetProps): ReactNode
       defaultEntry={{ amountMinor: invoice.openMinor, method: 'bank' }}
       onSave={(entry) => savePayment((tx) => recordPayment(tx, invoice.id, entry))}
       onClose={onClose}
-      renderEffect={(entry) =>
-        entry.amountMinor <= invoice.openMinor && (
-          <>
-            <AmountRow
-              label="Open after this payment"
-              value={formatMoney(invoice.openMinor - entry.amountMinor, invoice.currency)}
-            />
-          </>
-        )
-      }
+      renderEffect={(entry) => <PaymentEffect invoice={invoice} entry={entry} />}
     />
   );
 }
@@ -42,7 +31,6 @@ export function RefundSheet({
   payments,
   onClose,
 }: InvoiceSheetProps & { payments: Payment[] }): ReactNode {
-  const { formatMoney } = useFormatter();
   const savePayment = useSavePayment(invoice.currency);
   const { receivedMinor, overpaidMinor } = invoice;
   return (
@@ -57,12 +45,9 @@ export function RefundSheet({
       }}
       onSave={(entry) => savePayment((tx) => recordRefund(tx, invoice.id, entry))}
       onClose={onClose}
-      renderEffect={({ amountMinor }) =>
-        amountMinor > overpaidMinor &&
-        amountMinor <= receivedMinor && (
-          <Banner
-            message={`${formatMoney(amountMinor - overpaidMinor, invoice.currency)} will be open again. If it is no longer owed, cancel the invoice instead.`}
-          />
+      renderEffect={() =>
+        overpaidMinor === 0 && (
+          <Banner message="What you refund is open again. If it is no longer owed, cancel the invoice instead." />
         )
       }
     />
