@@ -9,13 +9,20 @@ import { signInRoutes, signOutRoutes } from './auth/routes';
 import { handleError, HttpError } from './http/errors';
 import { healthRoutes } from './http/health-routes';
 import { mediaRoutes } from './media/routes';
+import { ocrRoutes } from './ocr/routes';
 import { syncRoutes } from './sync/routes';
 
 import type { Routes, ServerContext } from './context';
 import type { FastifyInstance } from 'fastify';
 
 const PUBLIC_ROUTES: Routes[] = [healthRoutes, signInRoutes];
-const AUTHENTICATED_ROUTES: Routes[] = [signOutRoutes, accountRoutes, syncRoutes, mediaRoutes];
+const AUTHENTICATED_ROUTES: Routes[] = [
+  signOutRoutes,
+  accountRoutes,
+  syncRoutes,
+  mediaRoutes,
+  ocrRoutes,
+];
 
 /** Public routes are rate-limited by IP address, and authenticated ones by account. */
 export async function registerApi(app: FastifyInstance, context: ServerContext): Promise<void> {

@@ -18,6 +18,8 @@ export const serverConfigSchema = databaseConfigSchema.extend({
   TRUSTED_PROXIES: listSchema.optional(),
   RATE_LIMIT_PER_MINUTE: positiveIntegerSchema.default(1200),
   ACCOUNT_STORAGE_MB: positiveIntegerSchema.default(10_240),
+  OCR_WORKERS: positiveIntegerSchema.default(1),
+  OCR_TIMEOUT_MS: positiveIntegerSchema.default(45_000),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
 });
 export type ServerConfig = z.infer<typeof serverConfigSchema>;

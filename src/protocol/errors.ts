@@ -14,9 +14,13 @@ export const SERVER_ERROR_STATUSES = {
   too_large: 413,
   storage_limit: 413,
   unsupported_media_type: 415,
+  image_too_large: 413,
+  invalid_image: 422,
+  ocr_timeout: 422,
   upgrade_required: 426,
   rate_limited: 429,
   server_error: 500,
+  ocr_busy: 503,
 } as const;
 
 export type ServerErrorCode = keyof typeof SERVER_ERROR_STATUSES;

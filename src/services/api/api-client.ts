@@ -1,5 +1,7 @@
 import type { FileContent } from '../services';
+import type { DateOrder } from '@/domain/date-order';
 import type { SignInReply, SignInRequest, Tokens } from '@/protocol/auth';
+import type { ReceiptFields } from '@/protocol/ocr';
 import type { PullQuery, PullReply, PushedRecord, PushReply } from '@/protocol/sync';
 
 /** The backend's calls. Each rejects with an ApiError, and all but `signIn` need a session. */
@@ -14,6 +16,7 @@ export interface ApiClient {
   listSeriesLetters(): Promise<string[]>;
   takeOverSeries(seriesLetter: string): Promise<void>;
   deleteAccountData(): Promise<void>;
+  recogniseReceipt(image: FileContent, dateOrder: DateOrder): Promise<ReceiptFields>;
 }
 
 /** Where an ApiClient reads and rotates the session's tokens. */

@@ -1,4 +1,5 @@
 import { RuleError } from '@/domain/errors';
+import { MAX_IMAGE_MEGAPIXELS } from '@/protocol/ocr';
 
 import type { ServerErrorCode } from '@/protocol/errors';
 
@@ -27,6 +28,10 @@ const USER_MESSAGES: Record<ApiErrorCode, string> = {
   unsupported_media_type: 'This kind of file isn’t supported.',
   upgrade_required: 'Update Billwren to keep syncing. Everything still works on this phone.',
   rate_limited: 'Too many requests. Please wait a minute and try again.',
+  invalid_image: 'This picture is damaged or isn’t a photo. Take it again, or choose another.',
+  image_too_large: `This picture has more than ${MAX_IMAGE_MEGAPIXELS} megapixels. Choose a smaller one.`,
+  ocr_timeout: 'This receipt took too long to read. Please type in its details.',
+  ocr_busy: 'Many receipts are being read right now. Please try again in a minute.',
 };
 
 /** A failed call to the server. `describeError` returns its text for the user. */

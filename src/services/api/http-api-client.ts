@@ -1,6 +1,7 @@
 import { signInReplySchema } from '@/protocol/auth';
 import { FILE_TIMEOUT_MS } from '@/protocol/limits';
 import { mediaIdSchema } from '@/protocol/media';
+import { receiptFieldsSchema } from '@/protocol/ocr';
 import { seriesListSchema } from '@/protocol/series';
 import { pullReplySchema, pushReplySchema } from '@/protocol/sync';
 
@@ -55,5 +56,14 @@ export function createHttpApiClient(
     async deleteAccountData() {
       await sendRequest({ method: 'DELETE', path: '/account/data', timeoutMs: FILE_TIMEOUT_MS });
     },
+
+    recogniseReceipt: (file, dateOrder) =>
+      requestJson(receiptFieldsSchema, {
+        method: 'POST',
+        path: '/ocr',
+        query: { dateOrder },
+        file,
+        timeoutMs: FILE_TIMEOUT_MS,
+      }),
   };
 }

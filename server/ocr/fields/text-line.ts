@@ -1,0 +1,28 @@
+export interface Word {
+  text: string;
+  /** From 0 to 100. */
+  confidence: number;
+}
+
+/** The recognised words of one printed line, from left to right. */
+export type TextLine = Word[];
+
+export function getLineText(line: TextLine): string {
+  return line.map((word) => word.text).join(' ');
+}
+
+/** Returns the line in lower case without diacritics. Indexes match those of `getLineText`. */
+export function getSearchText(line: TextLine): string {
+  return getLineText(line)
+    .normalize('NFD')
+    .replace(/\p{M}/gu, '')
+    .toLowerCase()
+    .replaceAll('ı', 'i')
+    .replace(/[‚„]/g, ',');
+}
+
+/** Returns a factor from 0.5 to 1 for the confidence of the word at `textIndex` of the line. */
+export function getConfidenceFactor(line: TextLine, textIndex: number): number {
+  const wordIndex = getLineText(line).slice(0, textIndex).split(' ').length - 1;
+  return 0.5 + (line[wordIndex]?.confidence ?? 0) / 200;
+}
