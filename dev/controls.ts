@@ -1,6 +1,7 @@
 import { sql } from 'drizzle-orm';
 
 import { saveRecordsByEntity, type RecordsByEntity } from './seed';
+import { setBiometrics } from './stand-ins/biometrics';
 import { setNow } from './stand-ins/clock';
 import { setFailure } from './stand-ins/failures';
 
@@ -19,6 +20,7 @@ export function installConsoleControls({ bootStore, eraseLocalData }: Lifecycle)
   const controls = {
     setNow,
     setFailure,
+    setBiometrics,
     eraseLocalData,
     getRuntime,
     getBootStatus: () => bootStore.getState().status,

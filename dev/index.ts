@@ -6,6 +6,8 @@ import { start } from '@/start';
 
 import { installConsoleControls } from './controls';
 import { seedDatabase } from './seed';
+import { appSwitcher } from './stand-ins/app-switcher';
+import { biometrics } from './stand-ins/biometrics';
 import { clock, setNow } from './stand-ins/clock';
 import { createDatabaseFile } from './stand-ins/database-file';
 import { fileStore } from './stand-ins/file-store';
@@ -29,6 +31,8 @@ const lifecycle = start({
   printFonts,
   shareSheet,
   images: createImageService((uri) => URL.revokeObjectURL(uri)),
+  biometrics,
+  appSwitcher,
   HtmlView,
 });
 installConsoleControls(lifecycle);

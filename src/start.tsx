@@ -1,29 +1,22 @@
 import { registerRootComponent } from 'expo';
-import { ExpoRoot } from 'expo-router';
 
-import { UiProvider } from '@/components/ui-provider';
-import { BootGate } from '@/features/boot/components/boot-gate';
 import { createLifecycle, type Lifecycle } from '@/services/lifecycle';
+import { useAppearanceStore } from '@/stores/appearance-store';
+
+import { Root } from './root';
 
 import type { Services } from '@/services/services';
-import type { ReactNode } from 'react';
 
 const routes = require.context('./app');
 
+function resetSettings(): void {
+  useAppearanceStore.setState(useAppearanceStore.getInitialState());
+}
+
 /** Opens the database and registers the app, running on `services`. */
 export function start(services: Services): Lifecycle {
-  const lifecycle = createLifecycle(services);
+  const lifecycle = createLifecycle(services, resetSettings);
   void lifecycle.openRuntime();
-
-  function App(): ReactNode {
-    return (
-      <UiProvider>
-        <BootGate lifecycle={lifecycle}>
-          <ExpoRoot context={routes} />
-        </BootGate>
-      </UiProvider>
-    );
-  }
-  registerRootComponent(App);
+  registerRootComponent(() => <Root lifecycle={lifecycle} context={routes} />);
   return lifecycle;
 }

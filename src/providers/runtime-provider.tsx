@@ -1,5 +1,5 @@
 import { QueryClientProvider } from '@tanstack/react-query';
-import { useState, type PropsWithChildren, type ReactNode } from 'react';
+import { useState, type ComponentType, type PropsWithChildren, type ReactNode } from 'react';
 
 import { PROFILE_ID } from '@/domain/records/profile';
 import { findRecord } from '@/storage/records';
@@ -12,26 +12,38 @@ import { useLiveQuery } from './use-live-query';
 
 import type { Runtime } from '@/services/runtime';
 
-function ProfileProvider({ children }: PropsWithChildren): ReactNode {
-  const { data: profile, error } = useLiveQuery(['profile-context'], (db) =>
-    findRecord(db, 'profile', PROFILE_ID),
-  );
+export interface ErrorScreenProps {
+  error: unknown;
+  onRetry(): unknown;
+}
+
+interface ProfileProviderProps extends PropsWithChildren {
+  /** Shown when the profile cannot be read. */
+  ErrorScreen: ComponentType<ErrorScreenProps>;
+}
+
+function ProfileProvider({ ErrorScreen, children }: ProfileProviderProps): ReactNode {
+  const {
+    data: profile,
+    error,
+    refetch,
+  } = useLiveQuery(['profile-context'], (db) => findRecord(db, 'profile', PROFILE_ID));
   if (profile !== undefined) return <ProfileContext value={profile}>{children}</ProfileContext>;
-  if (error) throw error;
-  return null;
+  return error && <ErrorScreen error={error} onRetry={() => refetch()} />;
 }
 
 /** Provides the runtime, its live queries, today's date and the business profile. */
 export function RuntimeProvider({
   runtime,
+  ErrorScreen,
   children,
-}: PropsWithChildren<{ runtime: Runtime }>): ReactNode {
+}: ProfileProviderProps & { runtime: Runtime }): ReactNode {
   const [queryClient] = useState(() => createQueryClient(runtime.store));
   return (
     <RuntimeContext value={runtime}>
       <QueryClientProvider client={queryClient}>
         <TodayProvider>
-          <ProfileProvider>{children}</ProfileProvider>
+          <ProfileProvider ErrorScreen={ErrorScreen}>{children}</ProfileProvider>
         </TodayProvider>
       </QueryClientProvider>
     </RuntimeContext>

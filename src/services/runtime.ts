@@ -4,6 +4,7 @@ import { createAccountService, type AccountService } from './account/account-ser
 import { openSession, type Session } from './account/session';
 import { createHttpApiClient } from './api/http-api-client';
 import { createFileRepository, type FileRepository } from './files/file-repository';
+import { openAppLock, type AppLock } from './lock/app-lock';
 import { createSyncEngine, type SyncEngine } from './sync/sync-engine';
 
 import type { ApiClient } from './api/api-client';
@@ -17,6 +18,7 @@ export interface Runtime extends Services {
   api: ApiClient;
   sync: SyncEngine;
   account: AccountService;
+  lock: AppLock;
 }
 
 export async function openRuntime(services: Services): Promise<Runtime> {
@@ -33,5 +35,6 @@ export async function openRuntime(services: Services): Promise<Runtime> {
   const sync = createSyncEngine(store, api, files);
   const identityProvider = services.backend?.identityProvider;
   const account = createAccountService({ store, session, api, sync, identityProvider });
-  return { ...services, store, files, session, api, sync, account };
+  const lock = await openAppLock(store, services);
+  return { ...services, store, lock, files, session, api, sync, account };
 }

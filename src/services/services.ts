@@ -1,3 +1,4 @@
+import type { Biometrics } from './lock/biometrics';
 import type { PaperSize } from '@/domain/records/profile';
 import type { SqlDriver } from '@/storage/driver';
 import type { ComponentType } from 'react';
@@ -14,10 +15,11 @@ export interface Cryptography {
 }
 
 export interface DatabaseFile {
+  /** Rejects with a DatabaseKeyError when an existing database cannot be decrypted. */
   openConnection(): Promise<SqlDriver>;
   /** Copies the open database, replacing any earlier copy. */
   createBackup(): Promise<void>;
-  /** Closes the connection, and deletes the database and its backup. */
+  /** Closes the connection, and deletes the database, its backup and the encryption keys. */
   deleteDatabase(): Promise<void>;
 }
 
@@ -83,9 +85,15 @@ export interface ImageService {
   importPhoto(uri: string, options: ImageOptions): Promise<FileContent>;
 }
 
+/** The system's list of recent apps, which shows a snapshot of each app's last screen. */
+export interface AppSwitcher {
+  hidePreview(): Promise<void>;
+  showPreview(): Promise<void>;
+}
+
 export interface HtmlViewProps {
   html: string;
-  /** The width that `html` is laid out at, in CSS pixels. It is scaled to fit the view. */
+  /** The width in the viewport tag of `html`, in CSS pixels. It is scaled to fit the view. */
   contentWidth: number;
   /** Whether the content scrolls and zooms. */
   isInteractive: boolean;
@@ -122,6 +130,8 @@ export interface Services {
   printFonts: PrintFonts;
   shareSheet: ShareSheet;
   images: ImageService;
+  biometrics: Biometrics;
+  appSwitcher: AppSwitcher;
   /** Shows static HTML, filling its parent. */
   HtmlView: ComponentType<HtmlViewProps>;
 }

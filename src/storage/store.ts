@@ -25,6 +25,8 @@ export interface Store {
   write<T>(command: (tx: Transaction) => PromiseLike<T>): Promise<T>;
   /** Returns a function that unsubscribes. */
   subscribe(listener: (commit: Commit) => void): () => void;
+  /** Resolves when the queued jobs have settled. Later jobs are rejected. */
+  close(): Promise<void>;
 }
 
 export interface StoreOptions extends MigrationOptions {
@@ -48,7 +50,12 @@ export async function openStore(options: StoreOptions): Promise<Store> {
   const db = createDatabase(driver);
   const installationId = await ensureInstallationId(db, createId);
   const listeners = new Set<(commit: Commit) => void>();
-  const enqueueJob = createJobQueue();
+  const jobQueue = createJobQueue();
+  let isClosed = false;
+
+  function enqueueJob<T>(job: () => PromiseLike<T>): Promise<T> {
+    return isClosed ? Promise.reject(new Error('The store is closed')) : jobQueue(job);
+  }
 
   return {
     installationId,
@@ -74,6 +81,10 @@ export async function openStore(options: StoreOptions): Promise<Store> {
     subscribe(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);
+    },
+    close() {
+      isClosed = true;
+      return jobQueue(async () => undefined);
     },
   };
 }

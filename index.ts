@@ -1,0 +1,34 @@
+import { appSwitcher } from '@/services/device/app-switcher';
+import { biometrics } from '@/services/device/biometrics';
+import { cryptography } from '@/services/device/cryptography';
+import { createDatabaseFile } from '@/services/device/database-file';
+import { createFileStore } from '@/services/device/file-store';
+import { deleteModuleOutput, deleteTemporaryFile } from '@/services/device/file-system';
+import { HtmlView } from '@/services/device/html-view';
+import { createImageService } from '@/services/device/image-service';
+import { createKeyring } from '@/services/device/keyring';
+import { printFonts } from '@/services/device/print-fonts';
+import { printer } from '@/services/device/printer';
+import { secretStore } from '@/services/device/secret-store';
+import { scheduleSharedCopyCleanup, shareSheet } from '@/services/device/share-sheet';
+import { start } from '@/start';
+
+deleteModuleOutput();
+scheduleSharedCopyCleanup();
+
+const keyring = createKeyring(secretStore);
+
+start({
+  clock: { getNow: Date.now },
+  cryptography,
+  databaseFile: createDatabaseFile(keyring),
+  fileStore: createFileStore(keyring),
+  secretStore,
+  printer,
+  printFonts,
+  shareSheet,
+  images: createImageService(deleteTemporaryFile),
+  biometrics,
+  appSwitcher,
+  HtmlView,
+});
