@@ -16,6 +16,12 @@ const webServers = [
     timeout: 600_000,
   },
   { command: 'npx tsx dev/printer/main.ts', url: `${getDevUrl('printer')}/health` },
+  {
+    command: 'node --import tsx dev/server/main.ts --temporary',
+    url: `${getDevUrl('api')}/health`,
+    // The default, SIGKILL, would leave the temporary database behind.
+    gracefulShutdown: { signal: 'SIGTERM' as const, timeout: 30_000 },
+  },
 ];
 
 export default defineConfig({

@@ -1,4 +1,5 @@
 import '@expo/metro-runtime';
+import { maybeCompleteAuthSession } from 'expo-web-browser';
 
 import { cryptography } from '@/services/device/cryptography';
 import { createImageService } from '@/services/device/image-service';
@@ -8,6 +9,7 @@ import { installConsoleControls } from './controls';
 import { seedDatabase } from './seed';
 import { appSwitcher } from './stand-ins/app-switcher';
 import { biometrics } from './stand-ins/biometrics';
+import { backend, SIGN_IN_REDIRECT_PATH } from './stand-ins/backend';
 import { clock, setNow } from './stand-ins/clock';
 import { createDatabaseFile } from './stand-ins/database-file';
 import { fileStore } from './stand-ins/file-store';
@@ -18,21 +20,28 @@ import { secretStore } from './stand-ins/secret-store';
 import { shareSheet } from './stand-ins/share-sheet';
 import { takeUrlParameter } from './url-parameters';
 
-const now = takeUrlParameter('now');
-if (now !== null) setNow(now);
+function startWithStandIns(): void {
+  const now = takeUrlParameter('now');
+  if (now !== null) setNow(now);
 
-const lifecycle = start({
-  clock,
-  cryptography,
-  databaseFile: createDatabaseFile(seedDatabase),
-  fileStore,
-  secretStore,
-  printer,
-  printFonts,
-  shareSheet,
-  images: createImageService((uri) => URL.revokeObjectURL(uri)),
-  biometrics,
-  appSwitcher,
-  HtmlView,
-});
-installConsoleControls(lifecycle);
+  const lifecycle = start({
+    backend,
+    clock,
+    cryptography,
+    databaseFile: createDatabaseFile(seedDatabase),
+    fileStore,
+    secretStore,
+    printer,
+    printFonts,
+    shareSheet,
+    images: createImageService((uri) => URL.revokeObjectURL(uri)),
+    biometrics,
+    appSwitcher,
+    HtmlView,
+  });
+  installConsoleControls(lifecycle);
+}
+
+// The sign-in popup also loads this entry, and only hands its result to the window that opened it.
+if (location.pathname === SIGN_IN_REDIRECT_PATH) maybeCompleteAuthSession();
+else startWithStandIns();

@@ -10,6 +10,7 @@ const COMMANDS = [
     env: { BROWSER: 'none', EXPO_OFFLINE: '1', EXPO_UNSTABLE_HEADLESS: '1' },
   },
   { name: 'printer', command: 'tsx dev/printer/main.ts' },
+  { name: 'api', command: 'tsx dev/server/main.ts' },
 ];
 
 // `npm run dev -- app printer` starts only the named commands.

@@ -34,6 +34,6 @@ export async function dropDatabase(name: string): Promise<void> {
 
 /** Returns the database that DATABASE_URL names, or else the development default. */
 export function getDevDatabaseName(): string {
-  const { DATABASE_URL } = process.env;
-  return (DATABASE_URL && new URL(DATABASE_URL).pathname.slice(1)) || 'billwren_dev';
+  const url = process.env.DATABASE_URL;
+  return (url && new URL(url).pathname.slice(1)) || 'billwren_dev';
 }

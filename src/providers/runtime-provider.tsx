@@ -8,6 +8,7 @@ import { ProfileContext } from './profile-context';
 import { createQueryClient } from './query-client';
 import { RuntimeContext } from './runtime-context';
 import { TodayProvider } from './today-provider';
+import { useBackgroundSync } from './use-background-sync';
 import { useLiveQuery } from './use-live-query';
 
 import type { Runtime } from '@/services/runtime';
@@ -39,6 +40,7 @@ export function RuntimeProvider({
   children,
 }: ProfileProviderProps & { runtime: Runtime }): ReactNode {
   const [queryClient] = useState(() => createQueryClient(runtime.store));
+  useBackgroundSync(runtime);
   return (
     <RuntimeContext value={runtime}>
       <QueryClientProvider client={queryClient}>
