@@ -1,8 +1,7 @@
 import { sumBy } from '../decimal';
+import { expenseCategorySchema, type Expense } from '../records/expense';
 
 import type { IsoDate } from '../dates';
-import type { Expense, ExpenseCategory } from '../records/expense';
-import type { TaxTreatment } from '../records/fields';
 import type { Payment } from '../records/payment';
 import type { Profile } from '../records/profile';
 
@@ -12,9 +11,20 @@ import type { Profile } from '../records/profile';
  */
 export type LedgerAccount = Profile['vatBasis'] | 'expense';
 
-/** Plain `reverse_charge` is for a client in another EU country. */
-export type SalesCategory = TaxTreatment | 'domestic_reverse_charge' | 'non_eu_reverse_charge';
-export type CostCategory = ExpenseCategory | 'bank_fee';
+/** The tax treatments, with plain `reverse_charge` kept for a client in another EU country. */
+export const SALES_CATEGORIES = [
+  'standard',
+  'reverse_charge',
+  'domestic_reverse_charge',
+  'non_eu_reverse_charge',
+  'outside_scope',
+  'exempt',
+] as const;
+export type SalesCategory = (typeof SALES_CATEGORIES)[number];
+
+export const COST_CATEGORIES = [...expenseCategorySchema.options, 'bank_fee'] as const;
+export type CostCategory = (typeof COST_CATEGORIES)[number];
+
 export type LedgerCategory = SalesCategory | CostCategory;
 
 export type LedgerSourceKind = Payment['kind'] | 'invoice' | 'cancellation' | 'expense';

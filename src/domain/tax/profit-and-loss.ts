@@ -1,7 +1,4 @@
-import { sumAccount, type CostCategory, type LedgerTotal } from './ledger';
-import { expenseCategorySchema } from '../records/expense';
-
-const COST_CATEGORIES: CostCategory[] = [...expenseCategorySchema.options, 'bank_fee'];
+import { COST_CATEGORIES, sumAccount, type CostCategory, type LedgerTotal } from './ledger';
 
 export interface DeductionAmounts {
   tripsMinor: number;

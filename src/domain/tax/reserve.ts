@@ -33,6 +33,7 @@ export interface Reserve {
   elapsedDays: number;
   yearDays: number;
   isEarlyEstimate: boolean;
+  hasEnded: boolean;
   /** The recorded profit plus the opening profit. */
   profitMinor: number;
   projectedProfitMinor: number;
@@ -90,6 +91,7 @@ export function calculateReserve(input: ReserveInput): Reserve {
     elapsedDays,
     yearDays,
     isEarlyEstimate: elapsedDays <= EARLY_ESTIMATE_DAYS,
+    hasEnded: today > yearRange.endDate,
     profitMinor,
     projectedProfitMinor,
     incomeTax,

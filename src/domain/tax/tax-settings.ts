@@ -123,3 +123,16 @@ export function resolveTaxSettings(
     hasEditedRates: inheritedRates !== null && source.hasEditedRates,
   };
 }
+
+/** Returns `settings` with changed rates. Rates that equal the preset count as unedited. */
+export function applyRateChanges(
+  settings: TaxSettings,
+  changes: Partial<TaxRates>,
+  jurisdiction: Jurisdiction,
+): TaxSettings {
+  const year = Number(settings.id);
+  const rates = { ...settings.rates, ...changes, year };
+  const preset = findTaxPreset(jurisdiction);
+  const hasEditedRates = preset === null || !areRatesEqual(rates, getPresetRates(preset, year));
+  return { ...settings, rates, hasEditedRates };
+}

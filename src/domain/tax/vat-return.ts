@@ -1,16 +1,8 @@
 import { sumBy } from '../decimal';
-import { sumAccount, type LedgerTotal, type SalesCategory } from './ledger';
+import { SALES_CATEGORIES, sumAccount, type LedgerTotal, type SalesCategory } from './ledger';
+import { findTaxPreset, type Jurisdiction } from './tax-settings';
 
 import type { Profile } from '../records/profile';
-
-const SALES_CATEGORIES: SalesCategory[] = [
-  'standard',
-  'reverse_charge',
-  'domestic_reverse_charge',
-  'non_eu_reverse_charge',
-  'outside_scope',
-  'exempt',
-];
 
 export interface SalesLine {
   category: SalesCategory;
@@ -109,8 +101,9 @@ function listBritishBoxes(vatReturn: VatReturn): ReturnBox[] {
   ];
 }
 
-/** Returns no boxes for a country whose form is not known. */
-export function listReturnBoxes(vatReturn: VatReturn, country: string): ReturnBox[] {
+/** Returns no boxes where the form is not known, or is filed in another currency. */
+export function listReturnBoxes(vatReturn: VatReturn, jurisdiction: Jurisdiction): ReturnBox[] {
+  const country = findTaxPreset(jurisdiction)?.country;
   if (country === 'DE') return listGermanBoxes(vatReturn);
   return country === 'GB' ? listBritishBoxes(vatReturn) : [];
 }

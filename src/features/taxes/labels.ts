@@ -1,18 +1,25 @@
-import { getTaxLabel } from '@/domain/countries';
+import { getCountry, getTaxLabel } from '@/domain/countries';
 
 import type { Formatter } from '@/domain/formatter';
+import type { Profile } from '@/domain/records/profile';
 import type { TaxKind } from '@/domain/records/tax-payment';
 import type { Levy } from '@/domain/tax/income-tax';
-import type { CostCategory, SalesCategory } from '@/domain/tax/ledger';
-import type { SalesLine } from '@/domain/tax/vat-return';
+import type { LedgerCategory } from '@/domain/tax/ledger';
+import type { SalesLine, VatReturn } from '@/domain/tax/vat-return';
 
-export const COST_LABELS: Record<CostCategory, string> = {
+export const CATEGORY_LABELS: Record<LedgerCategory, string> = {
   material: 'Material',
   travel: 'Travel',
   office: 'Office',
   software: 'Software',
   other: 'Other',
   bank_fee: 'Bank fees',
+  standard: 'Sales',
+  exempt: 'Exempt sales',
+  reverse_charge: 'Reverse charge, EU',
+  domestic_reverse_charge: 'Reverse charge, domestic',
+  non_eu_reverse_charge: 'Reverse charge, outside the EU',
+  outside_scope: 'Outside the scope',
 };
 
 export const LEVY_LABELS: Record<Levy['kind'], string> = {
@@ -21,21 +28,32 @@ export const LEVY_LABELS: Record<Levy['kind'], string> = {
   selfEmployment: 'Self-employment tax',
 };
 
-const UNTAXED_SALES_LABELS: Record<Exclude<SalesCategory, 'standard'>, string> = {
-  exempt: 'Exempt sales',
-  reverse_charge: 'Reverse charge, EU',
-  domestic_reverse_charge: 'Reverse charge, domestic',
-  non_eu_reverse_charge: 'Reverse charge, outside the EU',
-  outside_scope: 'Outside the scope',
-};
-
 export function getSalesLabel({ category, vatRateE3 }: SalesLine, formatter: Formatter): string {
   return category === 'standard'
-    ? `Sales at ${formatter.formatPercent(vatRateE3)}`
-    : UNTAXED_SALES_LABELS[category];
+    ? `${CATEGORY_LABELS.standard} at ${formatter.formatPercent(vatRateE3)}`
+    : CATEGORY_LABELS[category];
 }
 
 export function getTaxKindLabel(kind: TaxKind, country: string): string {
   if (kind === 'sales') return getTaxLabel(country);
   return kind === 'income' ? 'Income tax' : 'Corporate tax';
+}
+
+export function getProfitLabel(profitMinor: number): string {
+  return profitMinor < 0 ? 'Loss' : 'Profit';
+}
+
+export function getRevenueHint({ taxMode, address }: Profile): string {
+  if (taxMode === 'exempt') return 'What clients paid you';
+  return `What clients paid you, without ${getTaxLabel(address.country, 'middle')}`;
+}
+
+export function getVatLabels(
+  { payableMinor }: VatReturn,
+  country: string,
+): Record<'output' | 'input' | 'payable', string> {
+  const payable = `${getTaxLabel(country)} ${payableMinor < 0 ? 'refund' : 'payable'}`;
+  return getCountry(country).taxName === 'vat'
+    ? { output: 'Output VAT', input: 'Input VAT', payable }
+    : { output: 'Tax on sales', input: 'Tax reclaimed', payable };
 }

@@ -1,17 +1,10 @@
-import type { LedgerFilter } from './repositories/ledger-entries';
+import type { RecordsParams } from './validation/route-params';
 import type { DateRange } from '@/domain/dates';
-import type { LedgerAmounts } from '@/domain/tax/ledger';
 import type { Href } from 'expo-router';
-
-/** The records behind one figure, and which of their amounts it sums. */
-export interface RecordsQuery extends LedgerFilter {
-  title: string;
-  amount: keyof LedgerAmounts;
-}
 
 export function getRecordsHref(
   { startDate, endDate }: DateRange,
-  query: Omit<RecordsQuery, keyof DateRange>,
+  query: Omit<RecordsParams, keyof DateRange>,
 ): Href {
   return { pathname: '/taxes/records', params: { ...query, startDate, endDate } };
 }
@@ -20,7 +13,7 @@ export function getDeductionHref(
   { startDate, endDate }: DateRange,
   kind: 'trips' | 'home-office',
 ): Href {
-  return { pathname: `/taxes/${kind}`, params: { startDate, endDate } };
+  return { pathname: '/taxes/deductions', params: { kind, startDate, endDate } };
 }
 
 export function getReserveHref(year: number): Href {

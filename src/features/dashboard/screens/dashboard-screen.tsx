@@ -1,5 +1,7 @@
 import { QueryView } from '@/components/query-view';
 import { Screen } from '@/components/screen';
+import { OverdueInvoices } from '@/features/documents/components/overdue-invoices';
+import { ReceivablesCards } from '@/features/documents/components/receivables-cards';
 import { OpeningProfitPrompt } from '@/features/taxes/components/opening-profit-prompt';
 import { ReserveCard } from '@/features/taxes/components/reserve-card';
 import { useProfile } from '@/providers/profile-context';
@@ -28,8 +30,10 @@ export function DashboardScreen(): ReactNode {
         {({ reserve, months, hasDocuments }) => (
           <>
             {!hasDocuments && <FirstInvoicePrompt />}
+            <ReceivablesCards />
             <ReserveCard summary={reserve} />
             <QuickActions />
+            <OverdueInvoices />
             {reserve.needsOpeningProfit && <OpeningProfitPrompt year={reserve.currentYear} />}
             <YearCard year={reserve.currentYear} months={months} />
           </>

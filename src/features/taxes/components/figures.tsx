@@ -7,7 +7,7 @@ import { spacing } from '@/theme/metrics';
 import type { ReactNode } from 'react';
 
 interface FiguresProps {
-  figures: { label: string; amountMinor: number }[];
+  figures: { label: string; amountMinor: number; isResult?: boolean }[];
 }
 
 /** Small captioned amounts side by side. They wrap when an amount is too long for its share. */
@@ -15,12 +15,16 @@ export function Figures({ figures }: FiguresProps): ReactNode {
   const { formatMoney } = useFormatter();
   return (
     <View style={styles.figures}>
-      {figures.map(({ label, amountMinor }) => (
+      {figures.map(({ label, amountMinor, isResult }) => (
         <View key={label} style={styles.figure}>
           <Text variant="caption" color="muted">
             {label}
           </Text>
-          <Text isTabular variant="label" color={amountMinor === 0 ? 'muted' : 'text'}>
+          <Text
+            isTabular
+            variant={isResult ? 'strong' : 'label'}
+            color={amountMinor === 0 ? 'muted' : 'text'}
+          >
             {formatMoney(amountMinor)}
           </Text>
         </View>

@@ -11,7 +11,7 @@ import {
 export function usePaymentSetAside(pending: PendingPayment | null): PaymentSetAside | null {
   const today = useToday();
   const { data } = useLiveQuery(
-    ['payment-set-aside', pending, today],
+    ['paymentSetAside', pending, today],
     async (db) => (pending === null ? null : getPaymentSetAside(db, pending, today)),
     { keepsPreviousData: true },
   );

@@ -135,8 +135,9 @@ export async function listTripDeductions(db: Database, range: DateRange): Promis
 
 export interface HomeOfficeDeduction {
   date: IsoDate;
-  /** 0 once the year's cap is reached. */
   deductionMinor: number;
+  /** True when the year's cap holds `deductionMinor` below the daily rate. */
+  isCapped: boolean;
 }
 
 /** Returns the home-office days of `range`, oldest first, each with its deduction. */
@@ -156,7 +157,8 @@ export async function listHomeOfficeDeductions(
     for (const [index, { date }] of yearDays.entries()) {
       const deductionMinor =
         calculateHomeOfficeDeduction(index + 1, rates) - calculateHomeOfficeDeduction(index, rates);
-      if (date >= slice.startDate) deductions.push({ date, deductionMinor });
+      const isCapped = deductionMinor < rates.homeOfficeDailyRateMinor;
+      if (date >= slice.startDate) deductions.push({ date, deductionMinor, isCapped });
     }
   }
   return deductions;

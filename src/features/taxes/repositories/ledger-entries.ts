@@ -1,19 +1,29 @@
-import { and, between, desc, eq, getTableColumns, sql } from 'drizzle-orm';
+import { and, between, desc, eq, getTableColumns, ne, sql } from 'drizzle-orm';
 
+import { sumAccount } from '@/domain/tax/ledger';
 import { selectPage, type Cursor, type Page } from '@/storage/paging';
 import { expenses } from '@/storage/schema/books';
 import { documents } from '@/storage/schema/documents';
 import { ledgerEntries } from '@/storage/schema/ledger';
 import { isAnyOf } from '@/storage/sql-helpers';
 
+import { getLedgerTotals } from './ledger-totals';
+
 import type { DateRange } from '@/domain/dates';
-import type { LedgerAccount, LedgerCategory, LedgerEntry } from '@/domain/tax/ledger';
+import type {
+  LedgerAccount,
+  LedgerAmounts,
+  LedgerCategory,
+  LedgerEntry,
+} from '@/domain/tax/ledger';
 import type { Database } from '@/storage/database';
 
 export interface LedgerFilter extends DateRange {
   account: LedgerAccount;
   category?: LedgerCategory;
   vatRateE3?: number;
+  /** The amount that the figure sums. Entries where it is 0 are left out. */
+  amount: keyof LedgerAmounts;
 }
 
 export interface LedgerRow extends LedgerEntry {
@@ -41,6 +51,7 @@ export function listLedgerRows(
   return selectPage(query, {
     where: and(
       eq(ledgerEntries.account, filter.account),
+      ne(ledgerEntries[filter.amount], 0),
       between(ledgerEntries.date, filter.startDate, filter.endDate),
       filter.category === undefined ? undefined : eq(ledgerEntries.category, filter.category),
       filter.vatRateE3 === undefined ? undefined : eq(ledgerEntries.vatRateE3, filter.vatRateE3),
@@ -50,6 +61,17 @@ export function listLedgerRows(
     getSortKey: (row) => [row.date, row.sourceId, row.vatRateE3],
     cursor,
   });
+}
+
+/** Returns the sum of `filter.amount` over every page of `listLedgerRows`. */
+export async function sumLedgerRows(db: Database, filter: LedgerFilter): Promise<number> {
+  const { account, amount, category, vatRateE3 } = filter;
+  const totals = (await getLedgerTotals(db, filter)).filter(
+    (total) =>
+      (category === undefined || total.category === category) &&
+      (vatRateE3 === undefined || total.vatRateE3 === vatRateE3),
+  );
+  return sumAccount(totals, account, amount);
 }
 
 /** Returns the entries of these invoices and of their payments, highest rate first. */

@@ -1,16 +1,18 @@
 import { and, eq, gt, sql } from 'drizzle-orm';
 
-import { addDaysToDate, addMonthsToDate, type DateRange, type IsoDate } from '@/domain/dates';
+import {
+  addDaysToDate,
+  addMonthsToDate,
+  getMonthStart,
+  type DateRange,
+  type IsoDate,
+} from '@/domain/dates';
 import { ledgerTotals } from '@/storage/schema/ledger';
 
 import type { LedgerTotal } from '@/domain/tax/ledger';
 import type { Database } from '@/storage/database';
 
 type Segment = DateRange & Pick<typeof ledgerTotals.$inferSelect, 'granularity'>;
-
-function getMonthStart(date: IsoDate): IsoDate {
-  return `${date.slice(0, 7)}-01`;
-}
 
 /** Splits `range` into its whole calendar months and the days around them, which may be none. */
 function splitIntoSegments({ startDate, endDate }: DateRange): Segment[] {

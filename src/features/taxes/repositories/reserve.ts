@@ -43,6 +43,11 @@ export interface ReserveSummary {
   needsOpeningProfit: boolean;
 }
 
+/** Returns the finished years that can still have tax outstanding, newest first. */
+export function listEarlierYears(currentYear: number): number[] {
+  return Array.from({ length: MAX_EARLIER_YEARS }, (_, index) => currentYear - index - 1);
+}
+
 /** Runs three statements, however many years are asked for. */
 async function listYearReserves(
   db: Database,
@@ -104,10 +109,9 @@ async function isOpeningProfitMissing(db: Database, year: YearReserve): Promise<
 export async function getReserveSummary(db: Database, today: IsoDate): Promise<ReserveSummary> {
   const context = await loadTaxContext(db);
   const taxYear = getTaxYear(today, context.profile.taxYearStart);
-  const unsettledYears = Array.from(
-    { length: MAX_EARLIER_YEARS },
-    (_, index) => taxYear - index - 1,
-  ).filter((year) => !context.getSettings(year).isSettled);
+  const unsettledYears = listEarlierYears(taxYear).filter(
+    (year) => !context.getSettings(year).isSettled,
+  );
 
   const [currentYear, ...earlierYears] = await listYearReserves(
     db,

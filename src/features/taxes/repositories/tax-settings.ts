@@ -1,4 +1,4 @@
-import { resolveTaxSettings, type Jurisdiction } from '@/domain/tax/tax-settings';
+import { applyRateChanges, resolveTaxSettings, type Jurisdiction } from '@/domain/tax/tax-settings';
 import { getProfile } from '@/storage/records';
 import { taxSettings } from '@/storage/schema/taxes';
 
@@ -39,16 +39,12 @@ export async function updateTaxSettings(
   await tx.saveRecord('taxSettings', { ...(await getTaxSettings(tx.db, taxYear)), ...changes });
 }
 
-/** Changes some rates of `taxYear`. That year and later ones then stop following the preset. */
 export async function updateTaxRates(
   tx: Transaction,
   taxYear: number,
   changes: Partial<TaxRates>,
 ): Promise<void> {
-  const settings = await getTaxSettings(tx.db, taxYear);
-  await tx.saveRecord('taxSettings', {
-    ...settings,
-    rates: { ...settings.rates, ...changes, year: taxYear },
-    hasEditedRates: true,
-  });
+  const { profile, getSettings } = await loadTaxContext(tx.db);
+  const settings = applyRateChanges(getSettings(taxYear), changes, getJurisdiction(profile));
+  await tx.saveRecord('taxSettings', settings);
 }

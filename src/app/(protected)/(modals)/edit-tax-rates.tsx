@@ -1,0 +1,1 @@
+export { EditTaxRatesScreen as default } from '@/features/taxes/screens/edit-tax-rates-screen';

@@ -1,0 +1,1 @@
+export { DeductionRecordsScreen as default } from '@/features/taxes/screens/deduction-records-screen';

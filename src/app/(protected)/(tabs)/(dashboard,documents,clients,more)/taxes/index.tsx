@@ -1,0 +1,1 @@
+export { TaxesScreen as default } from '@/features/taxes/screens/taxes-screen';

@@ -1,0 +1,1 @@
+export { TaxPaymentsScreen as default } from '@/features/taxes/screens/tax-payments-screen';

@@ -1,0 +1,1 @@
+export { ProfitAndLossScreen as default } from '@/features/taxes/screens/profit-and-loss-screen';

@@ -1,0 +1,1 @@
+export { LedgerRecordsScreen as default } from '@/features/taxes/screens/ledger-records-screen';

@@ -1,0 +1,1 @@
+export { VatReturnScreen as default } from '@/features/taxes/screens/vat-return-screen';

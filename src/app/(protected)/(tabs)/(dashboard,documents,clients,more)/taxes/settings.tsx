@@ -1,0 +1,1 @@
+export { TaxCalendarScreen as default } from '@/features/taxes/screens/tax-calendar-screen';

@@ -1,0 +1,63 @@
+import { negateAmount } from '@/domain/decimal';
+import { useProfile } from '@/providers/profile-context';
+
+import { CATEGORY_LABELS, getRevenueHint } from '../labels';
+import { getDeductionHref, getRecordsHref } from '../routes';
+import { FigureRow } from './figure-row';
+
+import type { DateRange } from '@/domain/dates';
+import type { CostCategory } from '@/domain/tax/ledger';
+import type { ProfitAndLoss } from '@/domain/tax/profit-and-loss';
+import type { Href } from 'expo-router';
+import type { ReactNode } from 'react';
+
+interface ProfitRowsProps {
+  range: DateRange;
+  profitAndLoss: ProfitAndLoss;
+  showsCategories?: boolean;
+}
+
+/** The lines that sum to the profit, each linked to its records. */
+export function ProfitRows({ range, profitAndLoss, showsCategories }: ProfitRowsProps): ReactNode {
+  const profile = useProfile();
+
+  function getExpensesHref(title: string, category?: CostCategory): Href {
+    return getRecordsHref(range, { title, account: 'expense', amount: 'netMinor', category });
+  }
+
+  return (
+    <>
+      <FigureRow
+        label="Revenue"
+        hint={getRevenueHint(profile)}
+        amountMinor={profitAndLoss.revenueMinor}
+        href={getRecordsHref(range, { title: 'Revenue', account: 'paid', amount: 'netMinor' })}
+      />
+      <FigureRow
+        label="Expenses"
+        amountMinor={negateAmount(profitAndLoss.expensesMinor)}
+        href={getExpensesHref('Expenses')}
+      />
+      {showsCategories &&
+        profitAndLoss.expenses.map(({ category, netMinor }) => (
+          <FigureRow
+            key={category}
+            variant="detail"
+            label={CATEGORY_LABELS[category]}
+            amountMinor={negateAmount(netMinor)}
+            href={getExpensesHref(CATEGORY_LABELS[category], category)}
+          />
+        ))}
+      <FigureRow
+        label="Trip deduction"
+        amountMinor={negateAmount(profitAndLoss.tripsMinor)}
+        href={getDeductionHref(range, 'trips')}
+      />
+      <FigureRow
+        label="Home-office deduction"
+        amountMinor={negateAmount(profitAndLoss.homeOfficeMinor)}
+        href={getDeductionHref(range, 'home-office')}
+      />
+    </>
+  );
+}

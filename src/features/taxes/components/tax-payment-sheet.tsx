@@ -1,0 +1,102 @@
+import { Button } from '@/components/button';
+import { Columns } from '@/components/columns';
+import { useConfirm } from '@/components/confirm-dialog';
+import { ChipField, SegmentedField } from '@/components/form/choice-fields';
+import { DateField } from '@/components/form/date-field';
+import { FormSheet } from '@/components/form/form-sheet';
+import { SelectField } from '@/components/form/select-field';
+import { MoneyField } from '@/components/form/text-field';
+import { useFieldFormat, useZodForm } from '@/components/form/use-zod-form';
+import { Text } from '@/components/text';
+import { showToast } from '@/components/toast';
+import { taxKindSchema, type TaxPayment } from '@/domain/records/tax-payment';
+import { formatTaxYear } from '@/domain/tax/tax-years';
+import { formatMoneyField } from '@/domain/validation/number-fields';
+import { useProfile } from '@/providers/profile-context';
+import { useRuntime } from '@/providers/runtime-context';
+import { useToday } from '@/providers/today-provider';
+
+import { useCurrentTaxYear } from '../hooks/use-tax-year';
+import { getTaxKindLabel } from '../labels';
+import { listEarlierYears } from '../repositories/reserve';
+import { saveTaxPayment, type TaxPaymentInput } from '../repositories/tax-payments';
+import { createTaxPaymentSchema } from '../validation/tax-payment-form';
+
+import type { ReactNode } from 'react';
+
+const DIRECTION_OPTIONS = [
+  { value: 'payment', label: 'I paid tax' },
+  { value: 'refund', label: 'I got a refund' },
+];
+
+/** A stored tax payment, or the year of a new one. */
+export type EditedTaxPayment = Partial<TaxPayment> & Pick<TaxPayment, 'taxYear'>;
+
+interface TaxPaymentSheetProps {
+  taxPayment: EditedTaxPayment;
+  onClose(): void;
+}
+
+export function TaxPaymentSheet({ taxPayment, onClose }: TaxPaymentSheetProps): ReactNode {
+  const { id, amountMinor, taxYear } = taxPayment;
+  const { store } = useRuntime();
+  const { address, taxYearStart } = useProfile();
+  const confirm = useConfirm();
+  const today = useToday();
+  const currentYear = useCurrentTaxYear();
+  const format = useFieldFormat();
+  const form = useZodForm(createTaxPaymentSchema(format), {
+    direction: amountMinor !== undefined && amountMinor < 0 ? 'refund' : 'payment',
+    kind: taxPayment.kind ?? null,
+    amount: amountMinor === undefined ? '' : formatMoneyField(Math.abs(amountMinor), format),
+    taxYear,
+    date: taxPayment.date ?? today,
+  });
+  const { control } = form;
+  const kindOptions = taxKindSchema.options.map((kind) => ({
+    value: kind,
+    label: getTaxKindLabel(kind, address.country),
+  }));
+  const yearOptions = [...new Set([currentYear, ...listEarlierYears(currentYear), taxYear])].map(
+    (year) => ({ value: year, label: formatTaxYear(year, taxYearStart) }),
+  );
+
+  async function savePayment(input: TaxPaymentInput): Promise<void> {
+    await store.write((tx) => saveTaxPayment(tx, input, id));
+    showToast(`Saved for tax year ${formatTaxYear(input.taxYear, taxYearStart)}`);
+  }
+
+  async function deletePayment(taxPaymentId: string): Promise<void> {
+    const isConfirmed = await confirm({
+      title: 'Delete this entry?',
+      confirmLabel: 'Delete',
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    await store.write((tx) => tx.deleteRecord('taxPayment', taxPaymentId));
+    onClose();
+  }
+
+  return (
+    <FormSheet title="Tax payment" form={form} onSave={savePayment} onClose={onClose}>
+      <SegmentedField control={control} name="direction" label="Type" options={DIRECTION_OPTIONS} />
+      <ChipField control={control} name="kind" label="Which tax" options={kindOptions} />
+      <MoneyField control={control} name="amount" label="Amount" />
+      <Columns>
+        <DateField control={control} name="date" label="Date" maxDate={today} />
+        <SelectField control={control} name="taxYear" label="For tax year" options={yearOptions} />
+      </Columns>
+      <Text variant="caption" color="muted">
+        Choose the year that the tax is for. It can be earlier than the year you paid in.
+      </Text>
+      {id !== undefined && (
+        <Button
+          variant="dangerText"
+          icon="trash-outline"
+          label="Delete entry"
+          onPress={() => deletePayment(id)}
+        />
+      )}
+    </FormSheet>
+  );
+}

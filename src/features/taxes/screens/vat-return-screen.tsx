@@ -1,0 +1,102 @@
+import { useState, type ReactNode } from 'react';
+
+import { Banner } from '@/components/banner';
+import { QueryView } from '@/components/query-view';
+import { Screen } from '@/components/screen';
+import { getTaxLabel } from '@/domain/countries';
+import { getPeriod } from '@/domain/periods';
+import { CALENDAR_YEAR_START } from '@/domain/tax/tax-years';
+import { listReturnBoxes, type VatReturn } from '@/domain/tax/vat-return';
+import { useProfile } from '@/providers/profile-context';
+import { useToday } from '@/providers/today-provider';
+import { useFormatter } from '@/providers/use-formatter';
+import { useLiveQuery } from '@/providers/use-live-query';
+
+import { FigureGroup, FigureRow } from '../components/figure-row';
+import { PeriodPicker } from '../components/period-picker';
+import { VatRows } from '../components/vat-rows';
+import { getSalesLabel } from '../labels';
+import { getVatReturn } from '../repositories/reports';
+import { getJurisdiction } from '../repositories/tax-settings';
+import { getRecordsHref } from '../routes';
+
+import type { DateRange } from '@/domain/dates';
+
+function SalesByRate({ range, vatReturn }: { range: DateRange; vatReturn: VatReturn }): ReactNode {
+  const { address, vatBasis } = useProfile();
+  const formatter = useFormatter();
+  if (vatReturn.sales.length === 0) return null;
+  const taxLabel = getTaxLabel(address.country, 'middle');
+  return (
+    <FigureGroup title={`Sales without ${taxLabel}`}>
+      {vatReturn.sales.map((line) => {
+        const { category, vatRateE3 } = line;
+        const title = getSalesLabel(line, formatter);
+        return (
+          <FigureRow
+            key={title}
+            label={title}
+            hint={
+              vatRateE3 === 0
+                ? undefined
+                : `Plus ${formatter.formatMoney(line.vatMinor)} ${taxLabel}`
+            }
+            amountMinor={line.netMinor}
+            href={getRecordsHref(range, {
+              title,
+              account: vatBasis,
+              amount: 'taxableMinor',
+              category,
+              vatRateE3,
+            })}
+          />
+        );
+      })}
+    </FigureGroup>
+  );
+}
+
+function ReturnBoxes({ vatReturn }: { vatReturn: VatReturn }): ReactNode {
+  const boxes = listReturnBoxes(vatReturn, getJurisdiction(useProfile()));
+  if (boxes.length === 0) return null;
+  return (
+    <FigureGroup
+      title="For the official form"
+      footnote="Copy these into your return. Billwren does not file it for you."
+    >
+      {boxes.map(({ number, label, amountMinor }) => (
+        <FigureRow key={number} label={`Box ${number}`} hint={label} amountMinor={amountMinor} />
+      ))}
+    </FigureGroup>
+  );
+}
+
+export function VatReturnScreen(): ReactNode {
+  const { address, taxMode, vatBasis, vatPeriod } = useProfile();
+  const today = useToday();
+  const [period, setPeriod] = useState(() => getPeriod(vatPeriod, today, CALENDAR_YEAR_START));
+  const query = useLiveQuery(['vatReturn', period], (db) => getVatReturn(db, period), {
+    keepsPreviousData: true,
+  });
+  return (
+    <Screen title={`${getTaxLabel(address.country)} return`}>
+      <PeriodPicker period={period} onChange={setPeriod} yearStart={CALENDAR_YEAR_START} />
+      {taxMode === 'exempt' && (
+        <Banner
+          message={`You are exempt and charge no ${getTaxLabel(address.country, 'middle')}, so you usually have no return to file.`}
+        />
+      )}
+      <QueryView query={query}>
+        {(vatReturn) => (
+          <>
+            <FigureGroup footnote={`Sales count on the day they are ${vatBasis}.`}>
+              <VatRows range={period} vatReturn={vatReturn} />
+            </FigureGroup>
+            <SalesByRate range={period} vatReturn={vatReturn} />
+            <ReturnBoxes vatReturn={vatReturn} />
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}
