@@ -7,7 +7,7 @@ import { ProfileContext } from '@/providers/profile-context';
 import { Input, type InputProps } from '../input';
 import { Field, type ControlledFieldProps } from './field';
 
-const KEYBOARD_PROPS = {
+export const KEYBOARD_PROPS = {
   text: {},
   name: { autoCapitalize: 'words', autoCorrect: false },
   email: { keyboardType: 'email-address', autoCapitalize: 'none', autoCorrect: false },

@@ -4,16 +4,23 @@ import { useRef } from 'react';
 
 import { DISCARD_CONFIRMATION, useConfirm } from '../confirm-dialog';
 
-/** Asks before the screen is removed while `isDirty`. Call `allowRemoval` once the input is saved. */
-export function useDiscardGuard(isDirty: boolean): { allowRemoval(): void } {
+/**
+ * Asks before the screen is removed while `isDirty`. Call `allowRemoval` once the input is saved.
+ *
+ * @param confirmRemoval Replaces the question, and resolves to whether the screen may close.
+ */
+export function useDiscardGuard(
+  isDirty: boolean,
+  confirmRemoval?: () => Promise<boolean>,
+): { allowRemoval(): void } {
   const navigation = useNavigation();
   const confirm = useConfirm();
   const isRemovalAllowedRef = useRef(false);
 
   usePreventRemove(isDirty, async ({ data }) => {
-    if (isRemovalAllowedRef.current || (await confirm(DISCARD_CONFIRMATION))) {
-      navigation.dispatch(data.action);
-    }
+    const mayRemove =
+      isRemovalAllowedRef.current || (await (confirmRemoval?.() ?? confirm(DISCARD_CONFIRMATION)));
+    if (mayRemove) navigation.dispatch(data.action);
   });
 
   return {
