@@ -1,63 +1,47 @@
+import { StyleSheet } from 'react-native';
+
 import { Card } from '@/components/card';
 import { Columns } from '@/components/columns';
-import { HStack, VStack } from '@/components/flex';
-import { IconTile } from '@/components/icon';
+import { HStack } from '@/components/flex';
 import { QueryView } from '@/components/query-view';
 import { Text } from '@/components/text';
 import { useFormatter } from '@/providers/use-formatter';
+import { spacing } from '@/theme/metrics';
 
 import { useReceivables } from '../hooks/use-receivables';
 import { openInvoiceList } from '../routes';
 
 import type { ReactNode } from 'react';
 
-const CARD_APPEARANCES = {
-  unpaid: { title: 'Open', icon: 'time-outline', tone: 'warning', amountColor: 'text' },
-  overdue: {
-    title: 'Overdue',
-    icon: 'alert-circle-outline',
-    tone: 'danger',
-    amountColor: 'danger',
-  },
-} as const;
-
 interface ReceivablesCardProps {
-  status: keyof typeof CARD_APPEARANCES;
+  status: 'unpaid' | 'overdue';
   invoiceCount: number;
   amountMinor: number;
 }
 
 function ReceivablesCard({ status, invoiceCount, amountMinor }: ReceivablesCardProps): ReactNode {
   const { formatMoney, formatNumber } = useFormatter();
-  const { title, icon, tone, amountColor } = CARD_APPEARANCES[status];
+  const title = status === 'unpaid' ? 'Open' : 'Overdue';
   const amountText = formatMoney(amountMinor);
   const countText = invoiceCount === 1 ? '1 invoice' : `${formatNumber(invoiceCount)} invoices`;
-  const hasInvoices = invoiceCount > 0;
+  const color = status === 'overdue' && invoiceCount > 0 ? 'danger' : 'text';
   return (
     <Card
       aria-label={`${title} ${amountText}, ${countText}`}
       onPress={() => openInvoiceList(status)}
+      style={styles.card}
     >
-      <HStack gap="sm">
-        <IconTile name={icon} tone={hasInvoices ? tone : 'neutral'} size={26} />
-        <Text variant="label" color="muted">
+      <HStack wraps gap="none" justify="space-between" style={styles.heading}>
+        <Text variant="label" color={color}>
           {title}
-        </Text>
-      </HStack>
-      <VStack gap="none">
-        <Text
-          isTabular
-          adjustsFontSizeToFit
-          numberOfLines={1}
-          variant="title"
-          color={hasInvoices ? amountColor : 'text'}
-        >
-          {amountText}
         </Text>
         <Text variant="caption" color="muted">
           {countText}
         </Text>
-      </VStack>
+      </HStack>
+      <Text isTabular adjustsFontSizeToFit numberOfLines={1} variant="title" color={color}>
+        {amountText}
+      </Text>
     </Card>
   );
 }
@@ -78,3 +62,8 @@ export function ReceivablesCards(): ReactNode {
     </QueryView>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1, justifyContent: 'space-between', gap: 2, paddingVertical: spacing.md },
+  heading: { columnGap: spacing.xs },
+});

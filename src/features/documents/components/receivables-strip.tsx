@@ -108,6 +108,7 @@ const styles = StyleSheet.create({
     alignContent: 'center',
     justifyContent: 'center',
     columnGap: 6,
+    paddingHorizontal: spacing.xs,
     borderRadius: radius.control,
   },
   note: { flex: 1 },

@@ -38,19 +38,20 @@ function ReminderForm({
     return reminder.id;
   }
 
-  const submitWithoutSending = useSubmit(form, async (values) => {
-    openDocument(await issueReminder(values));
+  const submitAndSend = useSubmit(form, async (values) => {
+    await sendDocument(await issueReminder(values));
     onClose();
   });
 
   return (
     <FormSheet
       title={getReminderLabel(draft.reminder.level)}
-      saveLabel="Finalise and send"
+      saveLabel="Finalise only"
+      saveVariant="neutral"
       form={form}
-      onSave={async (values) => sendDocument(await issueReminder(values))}
+      onSave={async (values) => openDocument(await issueReminder(values))}
       onClose={onClose}
-      footer={<Button variant="neutral" label="Finalise only" onPress={submitWithoutSending} />}
+      footer={<Button icon="share-outline" label="Finalise and send" onPress={submitAndSend} />}
     >
       <InvoiceCaption invoice={invoice} />
       <AmountRow

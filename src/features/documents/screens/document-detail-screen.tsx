@@ -5,13 +5,14 @@ import { Button } from '@/components/button';
 import { Columns } from '@/components/columns';
 import { EmptyState } from '@/components/empty-state';
 import { QueryView } from '@/components/query-view';
-import { Row, RowGroup } from '@/components/row';
 import { Screen } from '@/components/screen';
 import { closeScreen } from '@/components/screen-header';
 import { DocumentPreview } from '@/features/pdf/components/document-preview';
 import { useToday } from '@/providers/today-provider';
 import { useLiveQuery } from '@/providers/use-live-query';
 
+import { CommandMenu } from '../components/command-menu';
+import { CommandRows } from '../components/command-rows';
 import { DetailNotices } from '../components/detail-notices';
 import { DetailSheet } from '../components/detail-sheet';
 import { HistorySection } from '../components/history-section';
@@ -20,7 +21,7 @@ import { RelatedSection } from '../components/related-section';
 import { StatusCard } from '../components/status-card';
 import { useCommandHandlers, type SheetRequest } from '../hooks/use-command-handlers';
 import { findDocumentDetail, type DocumentDetail } from '../repositories/document-detail';
-import { getDetailCommands } from '../view/commands';
+import { getDetailCommands, type CommandName } from '../view/commands';
 import { getDocumentTitle } from '../view/labels';
 
 function DocumentDetailView({ detail }: { detail: DocumentDetail }): ReactNode {
@@ -28,9 +29,14 @@ function DocumentDetailView({ detail }: { detail: DocumentDetail }): ReactNode {
   const [sheetRequest, setSheetRequest] = useState<SheetRequest | null>(null);
   const { prominent, remaining } = getDetailCommands(detail, useToday());
   const handlers = useCommandHandlers(detail, setSheetRequest);
+  const runCommand = (name: CommandName): unknown => handlers[name]();
 
   return (
-    <Screen title={getDocumentTitle(summary)} subtitle={summary.clientName ?? 'No client yet'}>
+    <Screen
+      title={getDocumentTitle(summary)}
+      subtitle={summary.clientName ?? 'No client yet'}
+      actions={<CommandMenu commands={remaining} onSelect={runCommand} />}
+    >
       <StatusCard summary={summary}>
         {prominent.length > 0 && (
           <Columns minWidth={155}>
@@ -50,19 +56,7 @@ function DocumentDetailView({ detail }: { detail: DocumentDetail }): ReactNode {
       <PaymentsSection detail={detail} />
       <HistorySection detail={detail} />
       <RelatedSection detail={detail} />
-      <RowGroup title="Actions">
-        {remaining.map(({ name, label, icon, isDestructive, disabledReason }) => (
-          <Row
-            key={name}
-            title={label}
-            icon={icon}
-            tone={isDestructive ? 'danger' : 'accent'}
-            hasChevron={false}
-            disabledReason={disabledReason}
-            onPress={handlers[name]}
-          />
-        ))}
-      </RowGroup>
+      <CommandRows title="Actions" commands={remaining} onSelect={runCommand} />
       {sheetRequest && (
         <DetailSheet request={sheetRequest} detail={detail} onClose={() => setSheetRequest(null)} />
       )}
