@@ -3,6 +3,7 @@ import { readFile } from 'node:fs/promises';
 import { getDevUrl } from '../../../dev/ports';
 import { buildProfile } from '../../support/records';
 
+import type { BiometricsSetup } from '../../../dev/stand-ins/biometrics';
 import type { FailureName } from '../../../dev/stand-ins/failures';
 import type { Page } from '@playwright/test';
 
@@ -68,6 +69,19 @@ export function createAppDriver(page: Page) {
 
     setFailure: (name: FailureName, isFailing: boolean) =>
       page.evaluate((args) => window.billwren.setFailure(...args), [name, isFailing]),
+
+    setBiometrics: (setup: BiometricsSetup) =>
+      page.evaluate((value) => window.billwren.setBiometrics(value), setup),
+
+    /** React Native for web derives AppState from the document's visibility. */
+    setAppState: (appState: 'active' | 'background') =>
+      page.evaluate(
+        (value) => {
+          Object.defineProperty(document, 'visibilityState', { value, configurable: true });
+          document.dispatchEvent(new Event('visibilitychange'));
+        },
+        appState === 'active' ? 'visible' : 'hidden',
+      ),
 
     /** Switches the network off or on. Printing stays available, as it does on a phone. */
     async setOffline(isOffline: boolean) {
