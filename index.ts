@@ -1,4 +1,5 @@
 import { appSwitcher } from '@/services/device/app-switcher';
+import { createBackend } from '@/services/device/backend';
 import { biometrics } from '@/services/device/biometrics';
 import { cryptography } from '@/services/device/cryptography';
 import { createDatabaseFile } from '@/services/device/database-file';
@@ -19,6 +20,11 @@ scheduleSharedCopyCleanup();
 const keyring = createKeyring(secretStore);
 
 start({
+  backend: createBackend({
+    serverUrl: process.env.EXPO_PUBLIC_SERVER_URL,
+    iosClientId: process.env.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID,
+    androidClientId: process.env.EXPO_PUBLIC_GOOGLE_ANDROID_CLIENT_ID,
+  }),
   clock: { getNow: Date.now },
   cryptography,
   databaseFile: createDatabaseFile(keyring),

@@ -3,6 +3,8 @@ import { AuthRequest, exchangeCodeAsync, Prompt } from 'expo-auth-session';
 import { RuleError } from '@/domain/errors';
 import { REQUEST_TIMEOUT_MS } from '@/protocol/limits';
 
+import { rejectAfterTimeout } from './timeout';
+
 import type { IdentityProvider } from '../services';
 
 export interface OAuthClient {
@@ -15,15 +17,6 @@ export const GOOGLE_ENDPOINTS = {
   authorizationEndpoint: 'https://accounts.google.com/o/oauth2/v2/auth',
   tokenEndpoint: 'https://oauth2.googleapis.com/token',
 };
-
-/** `exchangeCodeAsync` takes no abort signal and has no timeout of its own. */
-function rejectAfterTimeout<T>(promise: Promise<T>): Promise<T> {
-  return new Promise((resolve, reject) => {
-    const error = new Error(`No reply within ${REQUEST_TIMEOUT_MS} ms`);
-    const timer = setTimeout(() => reject(error), REQUEST_TIMEOUT_MS);
-    void promise.then(resolve, reject).finally(() => clearTimeout(timer));
-  });
-}
 
 /** Runs the authorization code flow with PKCE in the system browser. */
 async function runCodeFlow({ endpoints, ...client }: OAuthClient): Promise<string | null> {
@@ -41,6 +34,7 @@ async function runCodeFlow({ endpoints, ...client }: OAuthClient): Promise<strin
   const extraParams = { code_verifier: request.codeVerifier };
   const { idToken } = await rejectAfterTimeout(
     exchangeCodeAsync({ ...client, code, extraParams }, endpoints),
+    REQUEST_TIMEOUT_MS,
   );
   if (!idToken) throw new Error('The token response has no id_token');
   return idToken;
