@@ -7,11 +7,11 @@ import {
 import { listPayments } from '@/features/documents/repositories/document-lookup';
 import { deleteDraft } from '@/features/documents/repositories/drafts';
 import { finaliseDraft } from '@/features/documents/repositories/finalisation';
-import { writeOffRemainder } from '@/features/documents/repositories/payments';
+import { voidPayment, writeOffRemainder } from '@/features/documents/repositories/payments';
 import { getReceivables } from '@/features/documents/repositories/receivables';
 
 import { openInvoicingStore } from '../support/invoicing';
-import { buildLine } from '../support/records';
+import { buildLine, buildPayment } from '../support/records';
 
 async function listEntries(app, invoice) {
   const payments = await app.runQuery(listPayments, invoice.id);
@@ -148,6 +148,36 @@ describe('cancel and reissue', () => {
       '2027-04-02 refund -4050',
       '2027-04-02 transfer -5950',
     ]);
+  });
+
+  test('moved money cannot be voided', async () => {
+    const { app, invoice } = await openPartlyPaidInvoice();
+    const draft = await app.runCommand(cancelAndReissueInvoice, invoice.id);
+    const replacement = await app.runCommand(finaliseDraft, draft);
+    const [transfer] = await app.runQuery(listPayments, replacement.id);
+
+    await expect(app.runCommand(voidPayment, transfer.id)).rejects.toThrow('void_refused');
+  });
+
+  test('a move that a second phone repeated is voided on both of its invoices', async () => {
+    const { app, invoice } = await openPartlyPaidInvoice();
+    const draft = await app.runCommand(cancelAndReissueInvoice, invoice.id);
+    const replacement = await app.runCommand(finaliseDraft, draft);
+    const otherReplacement = await app.issueDocument({ sourceDocumentId: invoice.id });
+    const transfer = { kind: 'transfer', method: null, date: '2027-04-02' };
+    const outgoing = buildPayment({ ...transfer, invoiceId: invoice.id, amountMinor: -10_000 });
+    const incoming = buildPayment({
+      ...transfer,
+      invoiceId: otherReplacement.id,
+      amountMinor: 10_000,
+    });
+    await app.store.write((tx) => tx.saveRecords('payment', [outgoing, incoming]));
+    await app.runCommand(voidPayment, outgoing.id);
+
+    const summaries = await Promise.all(
+      [invoice, replacement, otherReplacement].map(app.getSummary),
+    );
+    expect(summaries.map((summary) => summary.receivedMinor)).toEqual([0, 10_000, 0]);
   });
 
   test('foreign money moves at the value that was received', async () => {

@@ -50,18 +50,19 @@ describe('defaults', () => {
     expect((await startDraft(app, { clientId: app.client.id })).taxTreatment).toBe('exempt');
   });
 
-  test('a currency that was never used has no rate', async () => {
-    const app = await openInvoicingStore({ client: { currency: 'USD' } });
+  test('a client with another currency clears the exchange rate', async () => {
+    const app = await openInvoicingStore({ client: { currency: 'CHF' } });
+    const draft = app.buildClientDraft({ currency: 'USD', exchangeRate: '0.9' });
 
-    expect((await startDraft(app, { clientId: app.client.id })).exchangeRate).toBeNull();
+    expect((await app.runQuery(applyClientDefaults, draft, app.client.id)).exchangeRate).toBeNull();
   });
 
-  test('a foreign currency starts at its last rate', async () => {
-    const app = await openInvoicingStore({ client: { currency: 'USD' } });
-    await app.issueDocument({ currency: 'USD', exchangeRate: '0.91' });
+  test('a duplicate starts at the last rate of its currency', async () => {
+    const app = await openInvoicingStore();
+    const oldInvoice = await app.issueDocument({ currency: 'USD', exchangeRate: '0.91' });
     await app.issueDocument({ currency: 'USD', exchangeRate: '0.93' });
 
-    expect((await startDraft(app, { clientId: app.client.id })).exchangeRate).toBe('0.93');
+    expect((await app.runCommand(duplicateDocument, oldInvoice.id)).exchangeRate).toBe('0.93');
   });
 
   test('cancelling an old invoice does not restore its rate', async () => {

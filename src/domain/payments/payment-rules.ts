@@ -86,11 +86,17 @@ export function findVoidRefusal(
   claim: InvoiceClaim,
 ): string | null {
   if (payment.voidedAt !== null) return 'This entry is already voided.';
-  if (payment.kind === 'transfer') {
-    return 'This money was moved when an invoice was reissued. Record a refund to take it off.';
-  }
   const remainingPayments = payments.filter(({ id }) => id !== payment.id);
-  if (measureImbalance(claim, remainingPayments) <= measureImbalance(claim, payments)) return null;
+  const imbalanceChange =
+    measureImbalance(claim, remainingPayments) - measureImbalance(claim, payments);
+  if (payment.kind === 'transfer') {
+    // Two phones that each reissue one invoice both move its money.
+    const isDuplicate = payment.amountMinor < 0 && imbalanceChange < 0;
+    return isDuplicate
+      ? null
+      : 'This money was moved when an invoice was reissued. To take it off, record a refund on the new invoice.';
+  }
+  if (imbalanceChange <= 0) return null;
   if (claim.isCancelled) return 'This invoice is cancelled, so its payments are final.';
   return payment.kind === 'refund'
     ? 'Without this refund the invoice would be overpaid. Void the later entry first.'

@@ -149,6 +149,7 @@ CREATE INDEX `document_summaries_by_yearly_sequence` ON `document_summaries` (`t
 CREATE INDEX `document_summaries_unpaid` ON `document_summaries` (`due_date`,`recorded_at`,`id`,`open_home_minor`,`open_minor`) WHERE open_minor > 0;--> statement-breakpoint
 CREATE INDEX `document_summaries_unpaid_by_client` ON `document_summaries` (`client_id`,`due_date`,`open_home_minor`,`open_minor`) WHERE open_minor > 0;--> statement-breakpoint
 CREATE INDEX `document_summaries_overpaid` ON `document_summaries` (`overpaid_minor`) WHERE overpaid_minor > 0;--> statement-breakpoint
+CREATE INDEX `document_summaries_over_refunded` ON `document_summaries` (`received_minor`) WHERE received_minor < 0;--> statement-breakpoint
 CREATE TABLE `dispatches` (
 	`id` text PRIMARY KEY NOT NULL,
 	`date` text NOT NULL,

@@ -1,6 +1,7 @@
 import { and, eq, exists, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/sqlite-core';
 
+import { groupBy } from '@/domain/collections';
 import { convertToHomeCurrency } from '@/domain/currency';
 import { getCalendarYear } from '@/domain/dates';
 import { deriveStatus } from '@/domain/documents/status';
@@ -86,11 +87,9 @@ async function selectPaymentsByInvoice(
   db: Database,
   invoiceIds: string[],
 ): Promise<Map<string, Payment[]>> {
-  const paymentsByInvoice = new Map(invoiceIds.map((id): [string, Payment[]] => [id, []]));
-  if (invoiceIds.length === 0) return paymentsByInvoice;
+  if (invoiceIds.length === 0) return new Map();
   const rows = await db.select().from(payments).where(isAnyOf(payments.invoiceId, invoiceIds));
-  for (const payment of rows) paymentsByInvoice.get(payment.invoiceId)?.push(payment);
-  return paymentsByInvoice;
+  return groupBy(rows, (payment) => payment.invoiceId);
 }
 
 function buildSummary(source: SummarySource, invoicePayments: Payment[]): DocumentSummary {

@@ -64,6 +64,9 @@ export const documentSummaries = sqliteTable(
       index('document_summaries_overpaid')
         .on(table.overpaidMinor)
         .where(sql`overpaid_minor > 0`),
+      index('document_summaries_over_refunded')
+        .on(table.receivedMinor)
+        .where(sql`received_minor < 0`),
     ];
   },
 );

@@ -35,6 +35,13 @@ export function DetailNotices({ detail, onRefund }: DetailNoticesProps): ReactNo
           action={summary.receivedMinor > 0 ? { label: 'Refund', onPress: onRefund } : undefined}
         />
       )}
+      {summary.receivedMinor < 0 && (
+        <Banner
+          tone="warning"
+          title={`${formatMoney(-summary.receivedMinor, summary.currency)} too much was taken off`}
+          message="Two phones refunded or moved the same money. Void one of the two entries."
+        />
+      )}
       {replacementDraft && (
         <Banner
           message={

@@ -5,6 +5,7 @@ import { Columns } from '@/components/columns';
 import { HStack } from '@/components/flex';
 import { QueryView } from '@/components/query-view';
 import { Text } from '@/components/text';
+import { formatCount } from '@/domain/plural';
 import { useFormatter } from '@/providers/use-formatter';
 import { spacing } from '@/theme/metrics';
 
@@ -20,10 +21,10 @@ interface ReceivablesCardProps {
 }
 
 function ReceivablesCard({ status, invoiceCount, amountMinor }: ReceivablesCardProps): ReactNode {
-  const { formatMoney, formatNumber } = useFormatter();
+  const { formatMoney } = useFormatter();
   const title = status === 'unpaid' ? 'Open' : 'Overdue';
   const amountText = formatMoney(amountMinor);
-  const countText = invoiceCount === 1 ? '1 invoice' : `${formatNumber(invoiceCount)} invoices`;
+  const countText = formatCount(invoiceCount, 'invoice');
   const color = status === 'overdue' && invoiceCount > 0 ? 'danger' : 'text';
   return (
     <Card

@@ -13,8 +13,6 @@ import { isFinalised, type Document, type FinalisedDocument } from '@/domain/rec
 import { findRecord, getProfile } from '@/storage/records';
 import { documents } from '@/storage/schema/documents';
 
-import { findLastExchangeRate } from './exchange-rates';
-
 import type { Client } from '@/domain/records/client';
 import type { Database } from '@/storage/database';
 import type { Transaction } from '@/storage/transaction';
@@ -61,9 +59,7 @@ export async function buildNewDraft(
   { clientId = null, ...identity }: DraftIdentity & { clientId?: string | null },
 ): Promise<Document> {
   const profile = await getProfile(db);
-  const draft = buildEmptyDraft(identity, profile, await findDraftClient(db, clientId));
-  const lastRate = await findLastExchangeRate(db, draft.currency, profile.currency);
-  return { ...draft, exchangeRate: lastRate?.rate ?? null };
+  return buildEmptyDraft(identity, profile, await findDraftClient(db, clientId));
 }
 
 /** Returns `input` with the client's language, currency, term and tax treatment. Saves nothing. */
@@ -74,10 +70,7 @@ export async function applyClientDefaults(
 ): Promise<Document> {
   const profile = await getProfile(db);
   const defaults = getClientDefaults(input, profile, await findDraftClient(db, clientId));
-  const exchangeRate =
-    defaults.currency === input.currency
-      ? input.exchangeRate
-      : ((await findLastExchangeRate(db, defaults.currency, profile.currency))?.rate ?? null);
+  const exchangeRate = defaults.currency === input.currency ? input.exchangeRate : null;
   return normaliseDraft({ ...input, ...defaults, exchangeRate }, profile);
 }
 

@@ -1,3 +1,5 @@
+import { and, eq, isNull } from 'drizzle-orm';
+
 import { convertToHomeCurrency } from '@/domain/currency';
 import { negateAmount } from '@/domain/decimal';
 import { RuleError } from '@/domain/errors';
@@ -9,6 +11,7 @@ import {
   type PaymentEntry,
 } from '@/domain/payments/payment-rules';
 import { getRecord } from '@/storage/records';
+import { payments } from '@/storage/schema/documents';
 
 import {
   findDocumentSummary,
@@ -83,8 +86,8 @@ export async function recordRefund(
   entry: PaymentEntry,
 ): Promise<Payment> {
   const { currency } = await getSummaryForAction(tx, invoiceId, 'refund');
-  const payments = await listPayments(tx.db, invoiceId);
-  assertRefundAllowed(entry, { payments, currency }, tx.today);
+  const invoicePayments = await listPayments(tx.db, invoiceId);
+  assertRefundAllowed(entry, { payments: invoicePayments, currency }, tx.today);
   const content: PaymentContent = {
     invoiceId,
     kind: 'refund',
@@ -115,7 +118,24 @@ export async function writeOffRemainder(
   return savePayment(tx, { invoiceId, kind, ...amounts, method: null }, date);
 }
 
-/** Marks a payment, refund, bank fee or bad debt as mistaken. It stays in the history. */
+/** Both records of a transfer are written in one transaction, so they share `createdAt`. */
+function findIncomingTransfer(db: Database, outgoing: Payment): Promise<Payment | undefined> {
+  return db
+    .select()
+    .from(payments)
+    .where(
+      and(
+        eq(payments.kind, 'transfer'),
+        eq(payments.date, outgoing.date),
+        eq(payments.createdAt, outgoing.createdAt),
+        eq(payments.amountMinor, negateAmount(outgoing.amountMinor)),
+        isNull(payments.voidedAt),
+      ),
+    )
+    .get();
+}
+
+/** Marks a payment of any kind as mistaken. It stays in the history. */
 export async function voidPayment(tx: Transaction, paymentId: string): Promise<void> {
   const payment = await getRecord(tx.db, 'payment', paymentId);
   const summary = await findDocumentSummary(tx.db, payment.invoiceId);
@@ -124,5 +144,11 @@ export async function voidPayment(tx: Transaction, paymentId: string): Promise<v
     isCancelled: summary?.status === 'cancelled',
   });
   if (refusal !== null) throw new RuleError('void_refused', refusal);
-  await tx.saveRecord('payment', { ...payment, voidedAt: tx.now });
+
+  const counterpart = payment.kind === 'transfer' && (await findIncomingTransfer(tx.db, payment));
+  const records = counterpart ? [payment, counterpart] : [payment];
+  await tx.saveRecords(
+    'payment',
+    records.map((record) => ({ ...record, voidedAt: tx.now })),
+  );
 }

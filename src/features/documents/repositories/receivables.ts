@@ -68,3 +68,11 @@ export function listOverpaidInvoices(db: Database): Promise<DocumentSummary[]> {
     .from(documentSummaries)
     .where(sql`${documentSummaries.overpaidMinor} > 0`);
 }
+
+/** Returns the invoices from which more was taken than was paid, which only a sync can cause. */
+export function listOverRefundedInvoices(db: Database): Promise<DocumentSummary[]> {
+  return db
+    .select()
+    .from(documentSummaries)
+    .where(sql`${documentSummaries.receivedMinor} < 0`);
+}

@@ -56,7 +56,3 @@ export function getPaymentLabel({ kind, amountMinor }: Payment): string {
       return amountMinor > 0 ? 'Moved from the old invoice' : 'Moved to the new invoice';
   }
 }
-
-export function formatDayCount(dayCount: number): string {
-  return dayCount === 1 ? '1 day' : `${dayCount} days`;
-}
