@@ -4,6 +4,7 @@ import { printToFileAsync } from 'expo-print';
 import { PAPER_SIZES_PT } from '@/domain/paper-sizes';
 
 import { deleteTemporaryEntry } from './file-system';
+import { rejectAfterTimeout } from './timeout';
 
 import type { Printer, PrintJob } from '../services';
 
