@@ -6,8 +6,10 @@ import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod
 import { accountRoutes } from './account/routes';
 import { authenticateRequest } from './auth/authenticate';
 import { signInRoutes, signOutRoutes } from './auth/routes';
+import { fxRoutes } from './fx/routes';
 import { handleError, HttpError } from './http/errors';
 import { healthRoutes } from './http/health-routes';
+import { mailRoutes } from './mail/routes';
 import { mediaRoutes } from './media/routes';
 import { ocrRoutes } from './ocr/routes';
 import { syncRoutes } from './sync/routes';
@@ -22,6 +24,8 @@ const AUTHENTICATED_ROUTES: Routes[] = [
   syncRoutes,
   mediaRoutes,
   ocrRoutes,
+  fxRoutes,
+  mailRoutes,
 ];
 
 /** Public routes are rate-limited by IP address, and authenticated ones by account. */

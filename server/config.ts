@@ -10,18 +10,28 @@ export const databaseConfigSchema = z.object({
   DATABASE_URL: requiredSchema.regex(/^postgres(ql)?:\/\//, 'must start with postgres://'),
 });
 
-export const serverConfigSchema = databaseConfigSchema.extend({
-  GOOGLE_CLIENT_IDS: listSchema,
-  HOST: z.string().default('127.0.0.1'),
-  PORT: z.coerce.number().pipe(z.int().min(0).max(65_535)).default(3000),
-  DATABASE_POOL_SIZE: positiveIntegerSchema.default(10),
-  TRUSTED_PROXIES: listSchema.optional(),
-  RATE_LIMIT_PER_MINUTE: positiveIntegerSchema.default(1200),
-  ACCOUNT_STORAGE_MB: positiveIntegerSchema.default(10_240),
-  OCR_WORKERS: positiveIntegerSchema.default(1),
-  OCR_TIMEOUT_MS: positiveIntegerSchema.default(45_000),
-  LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
-});
+export const serverConfigSchema = databaseConfigSchema
+  .extend({
+    GOOGLE_CLIENT_IDS: listSchema,
+    HOST: z.string().default('127.0.0.1'),
+    PORT: z.coerce.number().pipe(z.int().min(0).max(65_535)).default(3000),
+    DATABASE_POOL_SIZE: positiveIntegerSchema.default(10),
+    TRUSTED_PROXIES: listSchema.optional(),
+    RATE_LIMIT_PER_MINUTE: positiveIntegerSchema.default(1200),
+    ACCOUNT_STORAGE_MB: positiveIntegerSchema.default(10_240),
+    OCR_WORKERS: positiveIntegerSchema.default(1),
+    OCR_TIMEOUT_MS: positiveIntegerSchema.default(45_000),
+    SMTP_URL: z
+      .url({ protocol: /^smtps?$/, hostname: /./, error: 'must be an smtp:// or smtps:// URL' })
+      .optional(),
+    MAIL_FROM: z.email('must be an e-mail address without a name').optional(),
+    MAIL_DAILY_LIMIT: positiveIntegerSchema.default(50),
+    LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
+  })
+  .refine((config) => (config.SMTP_URL === undefined) === (config.MAIL_FROM === undefined), {
+    path: ['MAIL_FROM'],
+    error: 'must be set together with SMTP_URL',
+  });
 export type ServerConfig = z.infer<typeof serverConfigSchema>;
 
 export type Environment = Record<string, string | undefined>;

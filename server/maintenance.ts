@@ -1,5 +1,6 @@
 import { deleteExpiredSessions } from './auth/sessions';
 import { summariseError } from './http/errors';
+import { deleteExpiredDeliveries } from './mail/deliveries';
 import { deleteUnreferencedFiles } from './media/garbage-collection';
 
 import type { Database } from './database/connection';
@@ -13,6 +14,7 @@ export function scheduleMaintenance(app: FastifyInstance, db: Database): void {
   async function runMaintenance(): Promise<void> {
     try {
       await deleteExpiredSessions(db, new Date());
+      await deleteExpiredDeliveries(db, new Date());
       await deleteUnreferencedFiles(db, new Date());
     } catch (error) {
       app.log.error({ error: summariseError(error) }, 'maintenance failed');

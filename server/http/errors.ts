@@ -46,8 +46,9 @@ export function handleError(
   reply: FastifyReply,
 ): void {
   const body = toErrorReply(error);
-  if (body.code === 'server_error') {
+  const status = SERVER_ERROR_STATUSES[body.code];
+  if (status >= 500) {
     request.log.error({ error: summariseError(error) }, 'request failed');
   }
-  reply.status(SERVER_ERROR_STATUSES[body.code]).send(body);
+  reply.status(status).send(body);
 }

@@ -1,6 +1,8 @@
 import type { FileContent } from '../services';
 import type { DateOrder } from '@/domain/date-order';
 import type { SignInReply, SignInRequest, Tokens } from '@/protocol/auth';
+import type { EmailReply, EmailRequest } from '@/protocol/email';
+import type { CurrencyPair, DatedRate } from '@/protocol/fx';
 import type { ReceiptFields } from '@/protocol/ocr';
 import type { PullQuery, PullReply, PushedRecord, PushReply } from '@/protocol/sync';
 
@@ -17,6 +19,10 @@ export interface ApiClient {
   takeOverSeries(seriesLetter: string): Promise<void>;
   deleteAccountData(): Promise<void>;
   recogniseReceipt(image: FileContent, dateOrder: DateOrder): Promise<ReceiptFields>;
+  getExchangeRate(pair: CurrencyPair): Promise<DatedRate>;
+  isEmailAvailable(): Promise<boolean>;
+  /** Resolves once the SMTP server has accepted the e-mail. */
+  sendEmail(request: EmailRequest): Promise<EmailReply>;
 }
 
 /** Where an ApiClient reads and rotates the session's tokens. */

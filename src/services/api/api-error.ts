@@ -32,6 +32,17 @@ const USER_MESSAGES: Record<ApiErrorCode, string> = {
   image_too_large: `This picture has more than ${MAX_IMAGE_MEGAPIXELS} megapixels. Choose a smaller one.`,
   ocr_timeout: 'This receipt took too long to read. Please type in its details.',
   ocr_busy: 'Many receipts are being read right now. Please try again in a minute.',
+  unknown_currency: 'There is no current rate for this currency.',
+  email_unavailable: 'This Billwren server doesn’t send e-mail. Use Send to share the PDF instead.',
+  email_recipient_refused: 'The mail server refused this address. Check it for typing mistakes.',
+  email_failed:
+    'The mail server didn’t accept the e-mail, so nothing was sent. Try again later, or use Send to share the PDF.',
+  email_in_progress:
+    'This e-mail is still being sent. Try again in a minute: it won’t be sent twice.',
+  email_unconfirmed:
+    'The mail server didn’t confirm this e-mail, so it may have gone out. If you send another copy, your client may get both.',
+  email_limit:
+    'You have reached the daily limit of e-mails. Try again tomorrow, or use Send to share the PDF.',
 };
 
 /** A failed call to the server. `describeError` returns its text for the user. */

@@ -1,4 +1,6 @@
 import { signInReplySchema } from '@/protocol/auth';
+import { emailAvailabilitySchema, emailReplySchema } from '@/protocol/email';
+import { datedRateSchema } from '@/protocol/fx';
 import { FILE_TIMEOUT_MS } from '@/protocol/limits';
 import { mediaIdSchema } from '@/protocol/media';
 import { receiptFieldsSchema } from '@/protocol/ocr';
@@ -63,6 +65,21 @@ export function createHttpApiClient(
         path: '/ocr',
         query: { dateOrder },
         file,
+        timeoutMs: FILE_TIMEOUT_MS,
+      }),
+
+    getExchangeRate: (query) => requestJson(datedRateSchema, { method: 'GET', path: '/fx', query }),
+
+    async isEmailAvailable() {
+      const reply = await requestJson(emailAvailabilitySchema, { method: 'GET', path: '/email' });
+      return reply.isAvailable;
+    },
+
+    sendEmail: (json) =>
+      requestJson(emailReplySchema, {
+        method: 'POST',
+        path: '/email',
+        json,
         timeoutMs: FILE_TIMEOUT_MS,
       }),
   };

@@ -1,3 +1,5 @@
+import { EmailSheet } from '@/features/email/components/email-sheet';
+
 import { CancelSheet } from './cancel-sheet';
 import { FinaliseSheet } from './finalise-sheet';
 import { PaymentSheet, RefundSheet } from './payment-sheets';
@@ -28,6 +30,8 @@ export function DetailSheet({ request, detail, onClose }: DetailSheetProps): Rea
       return <ReminderSheet invoice={summary} onClose={onClose} />;
     case 'cancel':
       return <CancelSheet invoice={summary} payments={payments} onClose={onClose} />;
+    case 'email':
+      return <EmailSheet documentId={summary.id} draft={request.draft} onClose={onClose} />;
     case 'finalise':
       return (
         <FinaliseSheet

@@ -1,6 +1,7 @@
 import { useConfirm } from '@/components/confirm-dialog';
 import { closeScreen } from '@/components/screen-header';
 import { showToast } from '@/components/toast';
+import { buildEmailDraft } from '@/features/email/repositories/email-draft';
 import { useRuntime } from '@/providers/runtime-context';
 import { getRecord } from '@/storage/records';
 
@@ -18,10 +19,12 @@ import type { DocumentDetail } from '../repositories/document-detail';
 import type { CommandName } from '../view/commands';
 import type { Document } from '@/domain/records/document';
 import type { EstimateDecision } from '@/domain/records/document-annotations';
+import type { EmailMessage } from '@/protocol/email';
 
 export type SheetRequest =
   | { name: 'payment' | 'refund' | 'write_off' | 'reminder' | 'cancel' }
-  | { name: 'finalise'; draft: Document };
+  | { name: 'finalise'; draft: Document }
+  | { name: 'email'; draft: EmailMessage };
 
 export type CommandHandlers = Record<CommandName, () => unknown>;
 
@@ -61,6 +64,9 @@ export function useCommandHandlers(
     edit: () => openDraftEditor(id),
     delete: confirmDeletion,
     send: () => sendDocument(id),
+    async send_email() {
+      openSheet({ name: 'email', draft: await store.read((db) => buildEmailDraft(db, id)) });
+    },
     mark_sent: () => store.write((tx) => markSent(tx, id)),
     undo_sent: () => store.write((tx) => undoSent(tx, id)),
     accept: () => saveDecision('accepted'),

@@ -7,6 +7,7 @@ import { EmptyState } from '@/components/empty-state';
 import { QueryView } from '@/components/query-view';
 import { Screen } from '@/components/screen';
 import { closeScreen } from '@/components/screen-header';
+import { useIsEmailOffered } from '@/features/email/hooks/use-is-email-offered';
 import { DocumentPreview } from '@/features/pdf/components/document-preview';
 import { useToday } from '@/providers/today-provider';
 import { useLiveQuery } from '@/providers/use-live-query';
@@ -28,6 +29,8 @@ function DocumentDetailView({ detail }: { detail: DocumentDetail }): ReactNode {
   const { summary } = detail;
   const [sheetRequest, setSheetRequest] = useState<SheetRequest | null>(null);
   const { prominent, remaining } = getDetailCommands(detail, useToday());
+  const isEmailOffered = useIsEmailOffered();
+  const offeredCommands = remaining.filter(({ name }) => name !== 'send_email' || isEmailOffered);
   const handlers = useCommandHandlers(detail, setSheetRequest);
   const runCommand = (name: CommandName): unknown => handlers[name]();
 
@@ -35,7 +38,7 @@ function DocumentDetailView({ detail }: { detail: DocumentDetail }): ReactNode {
     <Screen
       title={getDocumentTitle(summary)}
       subtitle={summary.clientName ?? 'No client yet'}
-      actions={<CommandMenu commands={remaining} onSelect={runCommand} />}
+      actions={<CommandMenu commands={offeredCommands} onSelect={runCommand} />}
     >
       <StatusCard summary={summary}>
         {prominent.length > 0 && (
@@ -56,7 +59,7 @@ function DocumentDetailView({ detail }: { detail: DocumentDetail }): ReactNode {
       <PaymentsSection detail={detail} />
       <HistorySection detail={detail} />
       <RelatedSection detail={detail} />
-      <CommandRows title="Actions" commands={remaining} onSelect={runCommand} />
+      <CommandRows title="Actions" commands={offeredCommands} onSelect={runCommand} />
       {sheetRequest && (
         <DetailSheet request={sheetRequest} detail={detail} onClose={() => setSheetRequest(null)} />
       )}

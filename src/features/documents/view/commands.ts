@@ -23,6 +23,7 @@ const COMMAND_DEFINITIONS = {
   finalise: { label: 'Finalise', icon: 'checkmark-circle-outline' },
   edit: { label: 'Edit', icon: 'create-outline' },
   send: { label: 'Send', icon: 'share-outline', action: 'send' },
+  send_email: { label: 'Send by e-mail', icon: 'mail-outline', action: 'send' },
   mark_sent: {
     label: 'Mark as sent',
     icon: 'checkmark-done-outline',
