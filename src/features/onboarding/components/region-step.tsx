@@ -1,11 +1,9 @@
 import { useFormContext } from 'react-hook-form';
 
 import { AppMark } from '@/components/app-mark';
-import { HStack } from '@/components/flex';
 import { COUNTRY_OPTIONS, CURRENCY_OPTIONS } from '@/components/form/region-options';
 import { SelectField } from '@/components/form/select-field';
-import { Icon } from '@/components/icon';
-import { Text } from '@/components/text';
+import { OnboardingSignIn } from '@/features/account/components/onboarding-sign-in';
 
 import { StepHeading } from './step-screen';
 
@@ -23,7 +21,7 @@ export function RegionStep({
       <AppMark />
       <StepHeading
         title="Welcome to Billwren"
-        message="Send invoices, keep your books and always know how much to set aside for tax."
+        message="Send invoices, keep your books and know what to set aside for tax. It works offline, with no account."
       />
       <SelectField
         control={control}
@@ -40,12 +38,7 @@ export function RegionStep({
         hint="For your books. You can still invoice in any other."
         options={CURRENCY_OPTIONS}
       />
-      <HStack gap="sm" style={{ marginTop: 'auto' }}>
-        <Icon name="lock-closed-outline" color="muted" />
-        <Text variant="small" color="muted" style={{ flex: 1 }}>
-          Your books are encrypted on this phone and work offline. No account is needed.
-        </Text>
-      </HStack>
+      <OnboardingSignIn />
     </>
   );
 }

@@ -1,3 +1,4 @@
+import { useEffect, useState, type ReactNode } from 'react';
 import { FormProvider, type FieldValues } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
@@ -11,8 +12,7 @@ import { useAndroidBack } from '@/components/use-android-back';
 import { MIN_TOUCH_SIZE, radius, spacing } from '@/theme/metrics';
 import { useColors } from '@/theme/use-colors';
 
-import type { ReactNode } from 'react';
-
+const DOUBLE_TAP_INTERVAL_MS = 400;
 const STEP_NUMBERS = [1, 2, 3] as const;
 export type StepNumber = (typeof STEP_NUMBERS)[number];
 
@@ -55,8 +55,6 @@ interface StepScreenProps<Values extends FieldValues, Output> {
   form: ZodForm<Values, Output>;
   onSubmit(output: Output): unknown;
   onBack?(): void;
-  /** Shown under the main button. */
-  secondaryAction?: ReactNode;
   children: ReactNode;
 }
 
@@ -65,11 +63,18 @@ export function StepScreen<Values extends FieldValues, Output>({
   form,
   onSubmit,
   onBack,
-  secondaryAction,
   children,
 }: StepScreenProps<Values, Output>): ReactNode {
   const submitForm = useSubmit(form, onSubmit);
+  const isLastStep = stepNumber === STEP_NUMBERS.length;
   useAndroidBack(onBack !== undefined, () => onBack?.());
+
+  // Finish appears where Continue was, so a double tap would accept the last step unread.
+  const [acceptsTaps, setAcceptsTaps] = useState(!isLastStep);
+  useEffect(() => {
+    const timer = setTimeout(() => setAcceptsTaps(true), DOUBLE_TAP_INTERVAL_MS);
+    return () => clearTimeout(timer);
+  }, []);
 
   return (
     <Screen
@@ -84,13 +89,9 @@ export function StepScreen<Values extends FieldValues, Output>({
         </View>
       }
       footer={
-        <>
-          <Button
-            label={stepNumber === STEP_NUMBERS.length ? 'Finish' : 'Continue'}
-            onPress={submitForm}
-          />
-          {secondaryAction}
-        </>
+        <View style={{ pointerEvents: acceptsTaps ? 'auto' : 'box-only' }}>
+          <Button label={isLastStep ? 'Finish' : 'Continue'} onPress={submitForm} />
+        </View>
       }
     >
       <FormProvider {...form}>{children}</FormProvider>

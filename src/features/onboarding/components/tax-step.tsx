@@ -14,6 +14,8 @@ import {
   numberPatternField,
 } from '@/features/settings/validation/numbering-form';
 import { useToday } from '@/providers/today-provider';
+import { useLiveQuery } from '@/providers/use-live-query';
+import { seriesLetterValue } from '@/storage/local-values';
 
 import { StepHeading } from './step-screen';
 
@@ -22,6 +24,9 @@ import type { ReactNode } from 'react';
 
 function FirstNumberExample(): ReactNode {
   const issueDate = useToday();
+  const { data: seriesLetter = '' } = useLiveQuery(['onboarding', 'series-letter'], (db) =>
+    seriesLetterValue.read(db),
+  );
   const { control } = useFormContext<TaxStepValues>();
   const [patternText, sequenceText] = useWatch({
     control,
@@ -29,11 +34,15 @@ function FirstNumberExample(): ReactNode {
   });
   const pattern = numberPatternField.safeParse(patternText).data;
   const lastSequence = lastSequenceField.safeParse(sequenceText).data;
-  if (pattern === undefined || lastSequence === undefined) return null;
+  if (pattern === undefined || lastSequence === undefined) {
+    return (
+      <Banner icon="document-text-outline" tone="neutral" message="Check the two fields below." />
+    );
+  }
 
   const number = formatDocumentNumber(pattern, {
     type: 'invoice',
-    seriesLetter: '',
+    seriesLetter,
     issueDate,
     sequence: lastSequence + 1,
   });
@@ -92,6 +101,7 @@ export function TaxStep({ region }: { region: Jurisdiction }): ReactNode {
       )}
 
       <SectionHeading title="Invoice numbers" />
+      <FirstNumberExample />
       <NumberPatternField />
       <TextField
         control={control}
@@ -101,7 +111,6 @@ export function TaxStep({ region }: { region: Jurisdiction }): ReactNode {
         placeholder="None yet"
         hint="Switching from another tool? Enter 41 to carry on with 42."
       />
-      <FirstNumberExample />
     </>
   );
 }
