@@ -1,5 +1,5 @@
 import { createContext, use, useEffect, useId, type ReactNode } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Keyboard, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 
@@ -45,6 +45,10 @@ export function Overlay({ role, label, onDismiss, children }: OverlayProps): Rea
     setOverlayIds((ids) => [...ids, overlayId]);
     return () => setOverlayIds((ids) => ids.filter((id) => id !== overlayId));
   }, [isScreenFocused, overlayId, setOverlayIds]);
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(label);
+  }, [label]);
 
   useAndroidBack(isTopmost, onDismiss);
 

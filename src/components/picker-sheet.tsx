@@ -1,27 +1,13 @@
 import { useState, type ReactNode } from 'react';
 
-import { normaliseSearchText, splitSearchTerms } from '@/domain/search';
-
 import { Icon } from './icon';
 import { List } from './list';
+import { searchOptions, type ChoiceProps, type Option, type OptionValue } from './option';
 import { Row, RowGroup } from './row';
 import { SearchField } from './search-field';
 import { Sheet } from './sheet';
 
-import type { ChoiceProps, Option, OptionValue } from './option';
-
 const MAX_OPTIONS_WITHOUT_SEARCH = 12;
-
-function filterOptions<Value extends OptionValue>(
-  options: readonly Option<Value>[],
-  query: string,
-): Option<Value>[] {
-  const terms = splitSearchTerms(query);
-  return options.filter(({ label, description, keywords }) => {
-    const searchText = normaliseSearchText([label, description, keywords].join(' '));
-    return terms.every((term) => searchText.includes(term));
-  });
-}
 
 interface OptionRowProps {
   option: Option<OptionValue>;
@@ -93,7 +79,7 @@ export function PickerSheet<Value extends OptionValue>({
     >
       <List
         key={query}
-        list={{ rows: filterOptions(options, query) }}
+        list={{ rows: searchOptions(options, query, value) }}
         getKey={(option) => String(option.value)}
         renderRow={renderOption}
         empty={{ icon: 'search-outline', title: 'No matches', message: 'Try another spelling.' }}

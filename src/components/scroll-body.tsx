@@ -1,16 +1,33 @@
-import { createContext, useRef, type ComponentRef, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import {
+  createContext,
+  useRef,
+  type ComponentRef,
+  type PropsWithChildren,
+  type ReactNode,
+} from 'react';
+import { ScrollView, StyleSheet, TextInput, View, type HostInstance } from 'react-native';
+import { KeyboardAwareScrollView, KeyboardController } from 'react-native-keyboard-controller';
 
 import { spacing } from '@/theme/metrics';
 
 import { useGutter } from './use-gutter';
 
-/** Room for the hint or error under a focused field. */
-const FIELD_MESSAGE_HEIGHT = 48;
+/** Room for the label above a field, or for the hint or error under it. */
+const FIELD_MARGIN = 48;
 
-/** Scrolls a descendant of the enclosing `ScrollBody` into view. */
-export const ScrollToViewContext = createContext<((view: View) => void) | null>(null);
+/** Scrolls a descendant of the enclosing scroll body into view. */
+export const ScrollToViewContext = createContext<((view: HostInstance) => void) | null>(null);
+
+function scrollToDescendant(
+  scrollView: ScrollView | null,
+  content: View | null,
+  view: HostInstance | null,
+): void {
+  if (scrollView === null || content === null || view === null) return;
+  view.measureLayout(content, (_left, top) =>
+    scrollView.scrollTo({ y: Math.max(0, top - FIELD_MARGIN) }),
+  );
+}
 
 interface ScrollBodyProps {
   /** The height of the footer that sits on top of the open keyboard. */
@@ -23,17 +40,14 @@ export function ScrollBody({ footerHeight, children }: ScrollBodyProps): ReactNo
   const scrollViewRef = useRef<ComponentRef<typeof KeyboardAwareScrollView>>(null);
   const contentRef = useRef<View>(null);
 
-  function scrollToView(view: View): void {
-    if (contentRef.current === null) return;
-    view.measureLayout(contentRef.current, (_left, top) =>
-      scrollViewRef.current?.scrollTo({ y: Math.max(0, top - spacing.xxl) }),
-    );
+  function scrollToView(view: HostInstance): void {
+    scrollToDescendant(scrollViewRef.current, contentRef.current, view);
   }
 
   return (
     <KeyboardAwareScrollView
       ref={scrollViewRef}
-      bottomOffset={footerHeight + FIELD_MESSAGE_HEIGHT}
+      bottomOffset={footerHeight + FIELD_MARGIN}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.container}
     >
@@ -48,7 +62,35 @@ export function ScrollBody({ footerHeight, children }: ScrollBodyProps): ReactNo
   );
 }
 
+/** The keyboard shrinks a sheet, so its focused field is scrolled into view on each resize. */
+export function SheetScrollBody({ children }: PropsWithChildren): ReactNode {
+  const scrollViewRef = useRef<ScrollView>(null);
+  const contentRef = useRef<View>(null);
+
+  function scrollToView(view: HostInstance | null): void {
+    scrollToDescendant(scrollViewRef.current, contentRef.current, view);
+  }
+
+  function scrollToFocusedInput(): void {
+    if (KeyboardController.isVisible()) scrollToView(TextInput.State.currentlyFocusedInput());
+  }
+
+  return (
+    <ScrollView
+      ref={scrollViewRef}
+      alwaysBounceVertical={false}
+      keyboardShouldPersistTaps="handled"
+      onLayout={scrollToFocusedInput}
+    >
+      <View ref={contentRef} collapsable={false} style={styles.sheetContent}>
+        <ScrollToViewContext value={scrollToView}>{children}</ScrollToViewContext>
+      </View>
+    </ScrollView>
+  );
+}
+
 const styles = StyleSheet.create({
   container: { flexGrow: 1 },
   content: { flexGrow: 1, gap: spacing.lg, paddingTop: spacing.xs, paddingBottom: spacing.xl },
+  sheetContent: { gap: spacing.lg, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
 });

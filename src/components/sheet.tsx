@@ -1,4 +1,4 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { SlideInDown, SlideOutDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -8,6 +8,7 @@ import { useColors } from '@/theme/use-colors';
 
 import { IconButton } from './icon-button';
 import { Overlay, OVERLAY_ANIMATION_MS } from './overlay';
+import { SheetScrollBody } from './scroll-body';
 import { Text } from './text';
 import { GutterContext } from './use-gutter';
 
@@ -69,13 +70,7 @@ export function Sheet({
           {toolbar ? <View style={styles.toolbar}>{toolbar}</View> : null}
           <GutterContext value={spacing.lg}>
             {isScrollable ? (
-              <ScrollView
-                alwaysBounceVertical={false}
-                keyboardShouldPersistTaps="handled"
-                contentContainerStyle={styles.body}
-              >
-                {children}
-              </ScrollView>
+              <SheetScrollBody>{children}</SheetScrollBody>
             ) : (
               <View style={styles.fill}>{children}</View>
             )}
@@ -109,7 +104,6 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.sm,
   },
   toolbar: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
-  body: { gap: spacing.lg, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
   footer: {
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,

@@ -20,7 +20,7 @@ export function NotFoundScreen(): ReactNode {
 
 export function RenderErrorScreen({ retry }: ErrorBoundaryProps): ReactNode {
   return (
-    <Screen>
+    <Screen title="Billwren">
       <EmptyState
         icon="alert-circle-outline"
         tone="danger"
