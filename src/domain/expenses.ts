@@ -31,6 +31,8 @@ export function findMatchingVatRate(
   { netMinor, vatMinor }: ExpenseAmounts,
   ratesE3: readonly number[],
 ): number | null {
+  // The VAT on a few cents rounds to 0 at every rate.
+  if (vatMinor === 0) return 0;
   const grossMinor = netMinor + vatMinor;
   return (
     ratesE3.find((rateE3) => splitGrossAmount(grossMinor, rateE3).vatMinor === vatMinor) ?? null

@@ -112,11 +112,11 @@ describe('listing', () => {
     const dates = ['2026-12-31', '2027-01-02', '2026-01-15', '2027-01-01'];
     await saveLocalRecords(store, 'expense', ...dates.map((date) => buildExpense({ date })));
     const { rows } = await store.read((db) => listExpenses(db, null));
-    expect(rows.map(({ date, month }) => [date, month.grossMinor])).toEqual([
-      ['2027-01-02', 47_600],
-      ['2027-01-01', 47_600],
-      ['2026-12-31', 23_800],
-      ['2026-01-15', 23_800],
+    expect(rows.map(({ date, month }) => [date, month.netMinor])).toEqual([
+      ['2027-01-02', 40_000],
+      ['2027-01-01', 40_000],
+      ['2026-12-31', 20_000],
+      ['2026-01-15', 20_000],
     ]);
   });
 
@@ -127,7 +127,7 @@ describe('listing', () => {
     const firstPage = await store.read((db) => listExpenses(db, null));
     const secondPage = await store.read((db) => listExpenses(db, firstPage.nextCursor));
 
-    const expected = { startDate: '2027-01-01', grossMinor: 952_000, vatMinor: 152_000 };
+    const expected = { startDate: '2027-01-01', netMinor: 800_000, vatMinor: 152_000 };
     expect([firstPage.rows[0].month, secondPage.rows[0].month]).toEqual([expected, expected]);
   });
 });

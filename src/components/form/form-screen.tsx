@@ -31,6 +31,8 @@ interface FormScreenProps<Values extends FieldValues, Output, Result> extends Om
   onSaved?(result: Result): void;
   saveLabel?: string;
   deletion?: Deletion;
+  /** True while input that is held outside the form, such as a photo, is unsaved. */
+  hasUnsavedInput?: boolean;
 }
 
 export function FormScreen<Values extends FieldValues, Output, Result>({
@@ -39,13 +41,14 @@ export function FormScreen<Values extends FieldValues, Output, Result>({
   onSaved = closeScreen,
   saveLabel = 'Save',
   deletion,
+  hasUnsavedInput = false,
   footer,
   children,
   ...screenProps
 }: FormScreenProps<Values, Output, Result>): ReactNode {
   const confirm = useConfirm();
   const { isDirty } = useFormState({ control: form.control });
-  const { allowRemoval } = useDiscardGuard(isDirty);
+  const { allowRemoval } = useDiscardGuard(isDirty || hasUnsavedInput);
   // The screen still receives taps while it animates out, and a second tap would save twice.
   const [isClosing, setIsClosing] = useState(false);
 

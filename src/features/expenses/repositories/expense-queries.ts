@@ -4,24 +4,23 @@ import { getMonthsRange, getMonthStart, type DateRange, type IsoDate } from '@/d
 import { selectPage, type Cursor, type Page } from '@/storage/paging';
 import { expenses } from '@/storage/schema/books';
 
+import type { ExpenseAmounts } from '@/domain/expenses';
 import type { Expense } from '@/domain/records/expense';
 import type { Database } from '@/storage/database';
 
 /** The totals of a whole calendar month, however its expenses are paged. */
-export interface ExpenseMonth {
+export interface ExpenseMonth extends ExpenseAmounts {
   startDate: IsoDate;
-  grossMinor: number;
-  vatMinor: number;
 }
 
-export type ExpenseRow = Expense & { month: ExpenseMonth };
+export type ListedExpense = Expense & { month: ExpenseMonth };
 
 function listExpenseMonths(db: Database, range: DateRange): Promise<ExpenseMonth[]> {
   const startDate = sql<IsoDate>`substr(${expenses.date}, 1, 8) || '01'`;
   return db
     .select({
       startDate,
-      grossMinor: sql<number>`sum(${expenses.netMinor} + ${expenses.vatMinor})`,
+      netMinor: sql<number>`sum(${expenses.netMinor})`,
       vatMinor: sql<number>`sum(${expenses.vatMinor})`,
     })
     .from(expenses)
@@ -31,7 +30,7 @@ function listExpenseMonths(db: Database, range: DateRange): Promise<ExpenseMonth
 }
 
 /** Returns one page of expenses, newest first. */
-export async function listExpenses(db: Database, cursor: Cursor): Promise<Page<ExpenseRow>> {
+export async function listExpenses(db: Database, cursor: Cursor): Promise<Page<ListedExpense>> {
   const { rows, nextCursor } = await selectPage(db.select().from(expenses), {
     sortColumns: [expenses.date, expenses.createdAt, expenses.id],
     direction: 'desc',

@@ -1,0 +1,1 @@
+export { ScanReceiptScreen as default } from '@/features/expenses/screens/scan-receipt-screen';

@@ -1,0 +1,106 @@
+import { useState, type ReactNode } from 'react';
+
+import { ChipField, SegmentedField } from '@/components/form/choice-fields';
+import { DateField } from '@/components/form/date-field';
+import { FormScreen } from '@/components/form/form-screen';
+import { PAYMENT_METHOD_OPTIONS } from '@/components/form/payment-method-options';
+import { TextField } from '@/components/form/text-field';
+import { useFieldFormat, useZodForm } from '@/components/form/use-zod-form';
+import { showToast } from '@/components/toast';
+import { canReclaimVat } from '@/domain/expenses';
+import { expenseCategorySchema, type Expense } from '@/domain/records/expense';
+import { useProfile } from '@/providers/profile-context';
+import { useRuntime } from '@/providers/runtime-context';
+import { useToday } from '@/providers/today-provider';
+
+import { ExpenseAmountFields } from './expense-amount-fields';
+import { EXPENSE_CATEGORIES } from './expense-labels';
+import { ReceiptField, type ReceiptValue } from './receipt-field';
+import { useSaveExpense } from '../hooks/use-save-expense';
+import { saveReceipt } from '../repositories/expense-commands';
+import {
+  createExpenseFormSchema,
+  formatExpenseValues,
+  getNewExpenseValues,
+  type ExpenseFormOutput,
+} from '../validation/expense-form';
+
+import type { PaymentMethod } from '@/domain/records/fields';
+import type { FileContent } from '@/services/services';
+
+const CATEGORY_OPTIONS = expenseCategorySchema.options.map((value) => ({
+  value,
+  label: EXPENSE_CATEGORIES[value].label,
+}));
+
+interface ExpenseFormProps {
+  /** Null for a new expense. */
+  expense: Expense | null;
+  initialMethod?: PaymentMethod;
+  scannedImage?: FileContent;
+}
+
+export function ExpenseForm({
+  expense,
+  initialMethod = 'card',
+  scannedImage,
+}: ExpenseFormProps): ReactNode {
+  const runtime = useRuntime();
+  const profile = useProfile();
+  const format = useFieldFormat();
+  const today = useToday();
+  const saveExpense = useSaveExpense();
+  // Fixed at mount, so that saving again after a failed receipt updates the same expense.
+  const [expenseId] = useState(() => expense?.id ?? runtime.cryptography.createId());
+  const [receipt, setReceipt] = useState<ReceiptValue>(
+    scannedImage
+      ? { isChanged: true, image: scannedImage }
+      : { isChanged: false, fileId: expense?.receiptFileId ?? null },
+  );
+  const form = useZodForm(
+    createExpenseFormSchema(format),
+    expense
+      ? formatExpenseValues(expense, profile, format)
+      : getNewExpenseValues(profile, { date: today, method: initialMethod }),
+  );
+  const { control } = form;
+
+  async function submitExpense(fields: ExpenseFormOutput): Promise<boolean> {
+    const isSaved = await saveExpense({ ...fields, id: expenseId });
+    if (!isSaved) return false;
+    if (receipt.isChanged) await saveReceipt(runtime, expenseId, receipt.image);
+    showToast('Expense saved');
+    return true;
+  }
+
+  return (
+    <FormScreen
+      title={expense ? 'Edit expense' : 'New expense'}
+      form={form}
+      hasUnsavedInput={receipt.isChanged}
+      onSave={submitExpense}
+      deletion={
+        expense === null
+          ? undefined
+          : {
+              label: 'Delete expense',
+              title: 'Delete this expense?',
+              message: expense.receiptFileId ? 'Its receipt is deleted too.' : undefined,
+              onDelete: () => runtime.store.write((tx) => tx.deleteRecord('expense', expenseId)),
+            }
+      }
+    >
+      <ReceiptField value={receipt} onChange={(image) => setReceipt({ isChanged: true, image })} />
+      <TextField control={control} name="vendor" label="Vendor" kind="name" />
+      <DateField control={control} name="date" label="Date" />
+      <ExpenseAmountFields form={form} isVatReclaimable={canReclaimVat(profile, expense)} />
+      <ChipField control={control} name="category" label="Category" options={CATEGORY_OPTIONS} />
+      <SegmentedField
+        control={control}
+        name="method"
+        label="Paid by"
+        options={PAYMENT_METHOD_OPTIONS}
+      />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,106 @@
+import { router } from 'expo-router';
+
+import { Button } from '@/components/button';
+import { PAYMENT_METHOD_LABELS } from '@/components/form/payment-method-options';
+import { IconButton } from '@/components/icon-button';
+import { List } from '@/components/list';
+import { Row } from '@/components/row';
+import { RowAmount } from '@/components/row-amount';
+import { Screen } from '@/components/screen';
+import { SectionHeading } from '@/components/section';
+import { useFormatter } from '@/providers/use-formatter';
+import { useLiveList } from '@/providers/use-live-query';
+
+import { EXPENSE_CATEGORIES } from '../components/expense-labels';
+import { listExpenses } from '../repositories/expense-queries';
+
+import type { ExpenseAmounts } from '@/domain/expenses';
+import type { Expense } from '@/domain/records/expense';
+import type { ReactNode } from 'react';
+
+function openScanner(): void {
+  router.navigate('/scan-receipt');
+}
+
+function ExpenseTotal({ amounts: { netMinor, vatMinor } }: { amounts: ExpenseAmounts }): ReactNode {
+  const { formatMoney } = useFormatter();
+  return (
+    <RowAmount
+      value={formatMoney(netMinor + vatMinor)}
+      caption={vatMinor === 0 ? undefined : `${formatMoney(netMinor)} net`}
+    />
+  );
+}
+
+function ExpenseRow({ expense }: { expense: Expense }): ReactNode {
+  const { formatDate } = useFormatter();
+  const category = EXPENSE_CATEGORIES[expense.category];
+  const details = [
+    formatDate(expense.date, { day: 'numeric', month: 'short' }),
+    category.label,
+    PAYMENT_METHOD_LABELS[expense.method],
+  ];
+  return (
+    <Row
+      icon={category.icon}
+      title={expense.vendor}
+      subtitle={details.join(' · ')}
+      trailing={<ExpenseTotal amounts={expense} />}
+      onPress={() => router.navigate(`/edit-expense?expenseId=${expense.id}`)}
+    />
+  );
+}
+
+export function ExpensesScreen(): ReactNode {
+  const { formatDate } = useFormatter();
+  const list = useLiveList(['expenses'], listExpenses);
+  return (
+    <Screen
+      title="Expenses"
+      isScrollable={false}
+      actions={
+        <>
+          <IconButton
+            icon="camera-outline"
+            label="Scan receipt"
+            color="accent"
+            onPress={openScanner}
+          />
+          <Button
+            isCompact
+            icon="add"
+            label="Add"
+            aria-label="Add expense"
+            onPress={() => router.navigate('/edit-expense')}
+          />
+        </>
+      }
+    >
+      <List
+        list={list}
+        getKey={(expense) => expense.id}
+        renderRow={(expense) => <ExpenseRow expense={expense} />}
+        sections={{
+          getKey: ({ month }) => month.startDate,
+          renderHeader: ({ month }) => (
+            <SectionHeading
+              title={formatDate(month.startDate, { month: 'long', year: 'numeric' })}
+              trailing={<ExpenseTotal amounts={month} />}
+            />
+          ),
+        }}
+        empty={{
+          icon: 'receipt-outline',
+          title: 'No expenses yet',
+          message: 'Every business purchase that you record lowers your profit, and so your tax.',
+          action: {
+            label: 'Scan your first receipt',
+            icon: 'camera-outline',
+            variant: 'secondary',
+            onPress: openScanner,
+          },
+        }}
+      />
+    </Screen>
+  );
+}
