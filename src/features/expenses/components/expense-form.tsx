@@ -9,13 +9,14 @@ import { useFieldFormat, useZodForm } from '@/components/form/use-zod-form';
 import { showToast } from '@/components/toast';
 import { canReclaimVat } from '@/domain/expenses';
 import { expenseCategorySchema, type Expense } from '@/domain/records/expense';
+import { CATEGORY_LABELS } from '@/features/taxes/labels';
 import { useProfile } from '@/providers/profile-context';
 import { useRuntime } from '@/providers/runtime-context';
 import { useToday } from '@/providers/today-provider';
 
 import { ExpenseAmountFields } from './expense-amount-fields';
-import { EXPENSE_CATEGORIES } from './expense-labels';
 import { ReceiptField, type ReceiptValue } from './receipt-field';
+import { ReceiptProposal } from './receipt-proposal';
 import { useSaveExpense } from '../hooks/use-save-expense';
 import { saveReceipt } from '../repositories/expense-commands';
 import {
@@ -30,7 +31,7 @@ import type { FileContent } from '@/services/services';
 
 const CATEGORY_OPTIONS = expenseCategorySchema.options.map((value) => ({
   value,
-  label: EXPENSE_CATEGORIES[value].label,
+  label: CATEGORY_LABELS[value],
 }));
 
 interface ExpenseFormProps {
@@ -57,6 +58,7 @@ export function ExpenseForm({
       ? { isChanged: true, image: scannedImage }
       : { isChanged: false, fileId: expense?.receiptFileId ?? null },
   );
+  const [isDatePicked, setIsDatePicked] = useState(false);
   const form = useZodForm(
     createExpenseFormSchema(format),
     expense
@@ -91,8 +93,20 @@ export function ExpenseForm({
       }
     >
       <ReceiptField value={receipt} onChange={(image) => setReceipt({ isChanged: true, image })} />
+      {expense === null && (
+        <ReceiptProposal
+          image={receipt.isChanged ? receipt.image : null}
+          form={form}
+          isDatePicked={isDatePicked}
+        />
+      )}
       <TextField control={control} name="vendor" label="Vendor" kind="name" />
-      <DateField control={control} name="date" label="Date" />
+      <DateField
+        control={control}
+        name="date"
+        label="Date"
+        onChange={() => setIsDatePicked(true)}
+      />
       <ExpenseAmountFields form={form} isVatReclaimable={canReclaimVat(profile, expense)} />
       <ChipField control={control} name="category" label="Category" options={CATEGORY_OPTIONS} />
       <SegmentedField

@@ -8,15 +8,24 @@ import { Row } from '@/components/row';
 import { RowAmount } from '@/components/row-amount';
 import { Screen } from '@/components/screen';
 import { SectionHeading } from '@/components/section';
+import { CATEGORY_LABELS } from '@/features/taxes/labels';
 import { useFormatter } from '@/providers/use-formatter';
 import { useLiveList } from '@/providers/use-live-query';
 
-import { EXPENSE_CATEGORIES } from '../components/expense-labels';
 import { listExpenses } from '../repositories/expense-queries';
 
+import type { IconName } from '@/components/icon';
 import type { ExpenseAmounts } from '@/domain/expenses';
-import type { Expense } from '@/domain/records/expense';
+import type { Expense, ExpenseCategory } from '@/domain/records/expense';
 import type { ReactNode } from 'react';
+
+const CATEGORY_ICONS: Record<ExpenseCategory, IconName> = {
+  material: 'hammer-outline',
+  travel: 'train-outline',
+  office: 'briefcase-outline',
+  software: 'laptop-outline',
+  other: 'pricetag-outline',
+};
 
 function openScanner(): void {
   router.navigate('/scan-receipt');
@@ -34,15 +43,14 @@ function ExpenseTotal({ amounts: { netMinor, vatMinor } }: { amounts: ExpenseAmo
 
 function ExpenseRow({ expense }: { expense: Expense }): ReactNode {
   const { formatDate } = useFormatter();
-  const category = EXPENSE_CATEGORIES[expense.category];
   const details = [
     formatDate(expense.date, { day: 'numeric', month: 'short' }),
-    category.label,
+    CATEGORY_LABELS[expense.category],
     PAYMENT_METHOD_LABELS[expense.method],
   ];
   return (
     <Row
-      icon={category.icon}
+      icon={CATEGORY_ICONS[expense.category]}
       title={expense.vendor}
       subtitle={details.join(' · ')}
       trailing={<ExpenseTotal amounts={expense} />}

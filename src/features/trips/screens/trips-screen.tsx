@@ -2,16 +2,14 @@ import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 
 import { Button } from '@/components/button';
-import { HStack } from '@/components/flex';
-import { IconButton } from '@/components/icon-button';
 import { List } from '@/components/list';
 import { QueryView } from '@/components/query-view';
 import { Row } from '@/components/row';
 import { RowAmount } from '@/components/row-amount';
 import { Screen } from '@/components/screen';
-import { Text } from '@/components/text';
 import { getTaxYear, getTaxYearRange } from '@/domain/dates';
 import { formatTaxYear } from '@/domain/tax/tax-years';
+import { PeriodStepper } from '@/features/taxes/components/period-stepper';
 import { getYearDeductions } from '@/features/taxes/repositories/deductions';
 import { useProfile } from '@/providers/profile-context';
 import { useToday } from '@/providers/today-provider';
@@ -65,23 +63,12 @@ export function TripsScreen(): ReactNode {
         <Button isCompact icon="add" label="Add" aria-label="Add trip" onPress={openNewTrip} />
       }
       toolbar={
-        <HStack justify="space-between">
-          <IconButton
-            icon="chevron-back"
-            label="Previous year"
-            color="accent"
-            onPress={() => setTaxYear(taxYear - 1)}
-          />
-          <Text aria-live="polite" variant="strong">
-            {yearLabel}
-          </Text>
-          <IconButton
-            icon="chevron-forward"
-            label="Next year"
-            color="accent"
-            onPress={() => setTaxYear(taxYear + 1)}
-          />
-        </HStack>
+        <PeriodStepper
+          unit="year"
+          title={yearLabel}
+          onPrevious={() => setTaxYear(taxYear - 1)}
+          onNext={() => setTaxYear(taxYear + 1)}
+        />
       }
     >
       <List
