@@ -1,0 +1,1 @@
+export { ClientListScreen as default } from '@/features/clients/screens/client-list-screen';
