@@ -157,3 +157,14 @@ export function buildExpense(overrides = {}) {
     ...overrides,
   };
 }
+
+export function buildCatalogItem(overrides = {}) {
+  return {
+    id: randomUUID(),
+    name: 'Joinery',
+    unit: 'h',
+    unitPriceE4: 680_000,
+    vatRateE3: 19_000,
+    ...overrides,
+  };
+}

@@ -1,0 +1,1 @@
+export { EditCatalogItemScreen as default } from '@/features/catalog/screens/edit-catalog-item-screen';
