@@ -1,4 +1,4 @@
-import { roundToScale, toDecimal } from './decimal';
+import { roundToScale, toDecimal, UNIT_PRICE_SCALE } from './decimal';
 
 // ISO 4217 exponents other than 2. Stored amounts depend on these, so they are not read from
 // Intl, whose values differ between ICU versions.
@@ -29,4 +29,21 @@ export function convertToHomeCurrency(amountMinor: number, conversion: CurrencyC
   }
   const amount = toDecimal(amountMinor, getCurrencyScale(currency));
   return roundToScale(amount.times(exchangeRate), getCurrencyScale(homeCurrency));
+}
+
+/**
+ * Converts a unit price from the home currency, or returns null when the rate is missing. The
+ * result has the currency's decimals, unless the home price is finer than its own minor unit.
+ */
+export function convertUnitPriceFromHome(
+  homePriceE4: number,
+  conversion: CurrencyConversion,
+): number | null {
+  const { currency, homeCurrency, exchangeRate } = conversion;
+  if (currency === homeCurrency) return homePriceE4;
+  if (exchangeRate === null) return null;
+  const homePrice = toDecimal(homePriceE4, UNIT_PRICE_SCALE);
+  const isWholeMinorUnits = homePrice.round(getCurrencyScale(homeCurrency)).eq(homePrice);
+  const scale = isWholeMinorUnits ? getCurrencyScale(currency) : UNIT_PRICE_SCALE;
+  return roundToScale(homePrice.div(exchangeRate).round(scale), UNIT_PRICE_SCALE);
 }

@@ -1,0 +1,117 @@
+import { useState, type ReactNode } from 'react';
+
+import { Banner } from '@/components/banner';
+import { Button } from '@/components/button';
+import { Chip, ChipRow } from '@/components/chip';
+import { Columns } from '@/components/columns';
+import { Section } from '@/components/section';
+import { showToast } from '@/components/toast';
+import { MAX_DOCUMENT_LINES } from '@/domain/limits';
+import { useProfile } from '@/providers/profile-context';
+import { useRuntime } from '@/providers/runtime-context';
+
+import { CatalogPickerSheet } from './catalog-picker-sheet';
+import { LineCard } from './line-card';
+import { ScrollTarget } from './scroll-target';
+import { toLineValues } from '../validation/line-values';
+
+import type { LinesControl } from '../hooks/use-draft-form';
+import type { LinesRefusal } from '../hooks/use-finalisation-check';
+import type { LinesAction } from '../state/lines-reducer';
+import type { CatalogItem } from '@/domain/records/catalog-item';
+
+interface LinesSectionProps {
+  lines: LinesControl;
+  mostUsedItems: CatalogItem[];
+  refusal: LinesRefusal | null;
+  /** False once the draft has changed since `refusal`. */
+  isRefusalCurrent: boolean;
+}
+
+export function LinesSection({
+  lines,
+  mostUsedItems,
+  refusal,
+  isRefusalCurrent,
+}: LinesSectionProps): ReactNode {
+  const { parsedLines, expandedLineId, settings, dispatch } = lines;
+  const { createId } = useRuntime().cryptography;
+  const { defaultVatRateE3 } = useProfile();
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const isFull = parsedLines.length >= MAX_DOCUMENT_LINES;
+
+  function addLine(action: LinesAction): void {
+    if (isFull)
+      showToast(`A document can have at most ${MAX_DOCUMENT_LINES} lines.`, { tone: 'danger' });
+    else dispatch(action);
+  }
+
+  function addItem(item: CatalogItem): void {
+    addLine({ type: 'add_item', lineId: createId(), item, format: settings });
+  }
+
+  function addBlankLine(): void {
+    addLine({
+      type: 'add_blank',
+      line: toLineValues({ id: createId(), vatRateE3: defaultVatRateE3 }, settings),
+    });
+  }
+
+  return (
+    <Section title="Items">
+      {isRefusalCurrent && refusal?.message ? (
+        <ScrollTarget request={refusal}>
+          <Banner tone="danger" message={refusal.message} />
+        </ScrollTarget>
+      ) : null}
+      {mostUsedItems.length > 0 && (
+        <ChipRow wraps>
+          {mostUsedItems.map((item) => (
+            <Chip
+              key={item.id}
+              icon="add"
+              label={item.name}
+              aria-label={`Add ${item.name}`}
+              onPress={() => addItem(item)}
+            />
+          ))}
+        </ChipRow>
+      )}
+      {parsedLines.map((parsedLine, index) => (
+        <LineCard
+          key={parsedLine.values.id}
+          parsedLine={parsedLine}
+          index={index}
+          isLast={index === parsedLines.length - 1}
+          isExpanded={parsedLine.values.id === expandedLineId}
+          refusal={refusal?.lineId === parsedLine.values.id ? refusal : null}
+          settings={settings}
+          dispatch={dispatch}
+        />
+      ))}
+      <Columns>
+        <Button
+          label="From catalog"
+          icon="pricetags-outline"
+          isCompact
+          variant="secondary"
+          onPress={() => setIsPickerOpen(true)}
+        />
+        <Button
+          label="Type a line"
+          icon="create-outline"
+          isCompact
+          variant="secondary"
+          onPress={addBlankLine}
+        />
+      </Columns>
+      {isPickerOpen && (
+        <CatalogPickerSheet
+          parsedLines={parsedLines}
+          onPick={addItem}
+          onClose={() => setIsPickerOpen(false)}
+        />
+      )}
+    </Section>
+  );
+}

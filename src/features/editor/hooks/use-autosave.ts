@@ -1,0 +1,79 @@
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { AppState } from 'react-native';
+
+import { saveDraft } from '@/features/documents/repositories/drafts';
+import { useRuntime } from '@/providers/runtime-context';
+
+import type { DraftInput } from '@/domain/documents/drafts';
+
+const AUTOSAVE_DELAY_MS = 300;
+
+export interface Autosave {
+  /** Whether the draft exists in the database. */
+  isStored: boolean;
+  /** Why the latest save failed, or null. */
+  error: unknown;
+  /** Saves `input` even if it is unchanged. Rejects on failure. */
+  saveNow(): Promise<void>;
+  /** Saves `input` if it has changed, and resolves to false if that fails. */
+  saveChanges(): Promise<boolean>;
+  /** Ends saving, once the draft is finalised or deleted. */
+  stopSaving(): void;
+}
+
+/** Saves `input` shortly after each change, when the app leaves the foreground, and on unmount. */
+export function useAutosave(input: DraftInput, isInitiallyStored: boolean): Autosave {
+  const { store } = useRuntime();
+  const [isStored, setIsStored] = useState(isInitiallyStored);
+  const [error, setError] = useState<unknown>(null);
+  const savedInputRef = useRef<DraftInput | null>(input);
+  const isStoppedRef = useRef(false);
+
+  async function saveNow(): Promise<void> {
+    // Until this write settles, any input counts as changed.
+    savedInputRef.current = null;
+    await store
+      .write((tx) => saveDraft(tx, input))
+      .catch((saveError: unknown) => {
+        setError(saveError);
+        throw saveError;
+      });
+    savedInputRef.current = input;
+    setIsStored(true);
+    setError(null);
+  }
+
+  async function saveChanges(): Promise<boolean> {
+    const isUnchanged = JSON.stringify(input) === JSON.stringify(savedInputRef.current);
+    if (isStoppedRef.current || isUnchanged) return true;
+    return saveNow().then(
+      () => true,
+      () => false,
+    );
+  }
+
+  const saveLatestChanges = useEffectEvent(() => void saveChanges());
+
+  useEffect(() => {
+    const timer = setTimeout(() => saveLatestChanges(), AUTOSAVE_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [input]);
+
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', () => saveLatestChanges());
+    return () => {
+      subscription.remove();
+      saveLatestChanges();
+    };
+  }, []);
+
+  return {
+    isStored,
+    error,
+    saveNow,
+    saveChanges,
+    stopSaving() {
+      isStoppedRef.current = true;
+    },
+  };
+}

@@ -1,0 +1,103 @@
+import { fillFields, getButton } from './support/controls';
+import { openNewInvoice, typeLine } from './support/editor';
+import { expect, test } from './support/fixtures';
+import { buildCatalogItem, buildClient } from '../support/records';
+
+const UNFINISHED_LINE = { Description: 'Oak shelf', 'Unit price': 'about 40' };
+
+async function expectDraftToReopen({ app, page }) {
+  const [[documentId]] = await app.executeSql('select id from documents');
+  await app.relaunch(`/edit-document?documentId=${documentId}`);
+  await getButton(page, /Oak shelf/).click();
+  await expect(page.getByRole('textbox', { name: 'Unit price' })).toHaveValue('about 40');
+}
+
+test('closing the editor loses nothing', async ({ app, page }) => {
+  await app.open();
+  await openNewInvoice(page);
+  await typeLine(page, UNFINISHED_LINE);
+  await getButton(page, 'Close').click();
+  await expect(getButton(page, 'Finalise')).toBeHidden();
+
+  await expectDraftToReopen({ app, page });
+});
+
+test('a draft survives the app being killed', async ({ app, page }) => {
+  await app.open({ path: '/edit-document' });
+  await typeLine(page, UNFINISHED_LINE);
+  await expect
+    .poll(async () => String(await app.executeSql('select unparsed_input from documents')))
+    .toContain('about 40');
+
+  await expectDraftToReopen({ app, page });
+});
+
+test('closing an untouched editor leaves no draft', async ({ app, page }) => {
+  await app.open();
+  await openNewInvoice(page);
+  await expect(getButton(page, 'Finalise')).toBeVisible();
+  await getButton(page, 'Close').click();
+  await expect(getButton(page, 'Finalise')).toBeHidden();
+
+  expect(await app.executeSql('select id from documents')).toEqual([]);
+});
+
+test('full storage keeps the typing and offers Retry', async ({ app, page }) => {
+  await app.open({ path: '/edit-document' });
+  await app.setFailure('database', true);
+  await typeLine(page, UNFINISHED_LINE);
+  await expect(page.getByText('storage is full')).toBeVisible();
+  await getButton(page, 'Close').click();
+  await getButton(page.getByRole('alertdialog'), 'Cancel').click();
+  await app.setFailure('database', false);
+  await getButton(page, 'Save').click();
+  await expect(getButton(page, 'Type a line')).toBeHidden();
+
+  await expectDraftToReopen({ app, page });
+});
+
+test('Finalise shows a missing price and a missing client at their fields', async ({
+  app,
+  page,
+}) => {
+  await app.open({ path: '/edit-document' });
+  await typeLine(page, { Description: 'Oak shelf' });
+  await getButton(page, 'Finalise').click();
+  await expect(page.getByRole('group', { name: 'Line 1' }).getByRole('alert')).toHaveText(
+    'Enter a price.',
+  );
+
+  await fillFields(page, { 'Unit price': '40' });
+  await getButton(page, 'Finalise').click();
+  await expect(page.getByText('Choose a client.', { exact: true })).toBeInViewport();
+});
+
+test('a typed line is saved to the catalog and suggested for the next line', async ({
+  app,
+  page,
+}) => {
+  await app.open({ path: '/edit-document' });
+  await typeLine(page, { Description: 'Oak shelf', 'Unit price': '40' });
+  await getButton(page, 'Save to catalog').click();
+  await getButton(page, 'Save').click();
+  await typeLine(page, { Description: 'oak' });
+  await getButton(page.getByRole('group', { name: 'Line 2' }), /Oak shelf/).click();
+
+  await expect(page.getByLabel('Net €80.00')).toBeVisible();
+});
+
+test('choosing a client applies their currency and treatment to catalog lines', async ({
+  app,
+  page,
+}) => {
+  const client = buildClient({ currency: 'USD', taxTreatment: 'outside_scope' });
+  await app.open({
+    path: '/edit-document',
+    records: { client: [client], catalogItem: [buildCatalogItem()] },
+  });
+  await getButton(page, 'Add Joinery').click();
+  await getButton(page, client.name).click();
+  await page.getByRole('textbox', { name: 'Exchange rate' }).fill('0.85');
+
+  await expect(page.getByLabel('Total $80.00')).toBeVisible();
+});
