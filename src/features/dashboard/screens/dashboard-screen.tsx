@@ -1,5 +1,6 @@
 import { QueryView } from '@/components/query-view';
 import { Screen } from '@/components/screen';
+import { SyncNotices } from '@/features/account/components/sync-notices';
 import { OverdueInvoices } from '@/features/documents/components/overdue-invoices';
 import { ReceivablesCards } from '@/features/documents/components/receivables-cards';
 import { OpeningProfitPrompt } from '@/features/taxes/components/opening-profit-prompt';
@@ -26,6 +27,7 @@ export function DashboardScreen(): ReactNode {
   );
   return (
     <Screen title={name}>
+      <SyncNotices />
       <QueryView query={query}>
         {({ reserve, months, hasDocuments }) => (
           <>

@@ -17,13 +17,14 @@ const DEDUCTION_LABELS: Record<IncomeDeduction['kind'], string> = {
 function ChargeRows({ charges }: { charges: Charge[] }): ReactNode {
   const { formatMoney, formatPercent } = useFormatter();
   return charges.map(({ fromMinor, baseMinor, rateE3, topRateE3, taxMinor }, index) => {
-    const rise = topRateE3 === rateE3 ? '' : ` to ${formatPercent(topRateE3)}`;
+    const rise = topRateE3 === rateE3 ? '' : ` rising to ${formatPercent(topRateE3)}`;
+    const threshold = fromMinor === 0 ? '' : ` above ${formatMoney(fromMinor)}`;
     return (
       <FigureRow
         key={index}
         variant="detail"
-        label={`${formatPercent(rateE3)}${rise} of ${formatMoney(baseMinor)}`}
-        hint={fromMinor === 0 ? undefined : `The part above ${formatMoney(fromMinor)}`}
+        label={`${formatPercent(rateE3)}${rise}`}
+        hint={`On ${formatMoney(baseMinor)}${threshold}`}
         amountMinor={taxMinor}
       />
     );

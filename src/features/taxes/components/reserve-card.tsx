@@ -8,6 +8,7 @@ import { Icon } from '@/components/icon';
 import { StatusPill } from '@/components/status-pill';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
+import { getTaxLabel } from '@/domain/countries';
 import { taxKindSchema } from '@/domain/records/tax-payment';
 import { formatTaxYear } from '@/domain/tax/tax-years';
 import { useProfile } from '@/providers/profile-context';
@@ -26,7 +27,6 @@ function SetAsideSection({ summary }: { summary: ReserveSummary }): ReactNode {
   const { currentYear, unpaidYears, setAsideMinor } = summary;
   const colors = useColors();
   const { formatMoney } = useFormatter();
-  const earlierMinor = setAsideMinor - currentYear.outstandingMinor;
   return (
     <Touchable
       onPress={() => router.navigate(getReserveHref(currentYear.taxYear))}
@@ -44,27 +44,33 @@ function SetAsideSection({ summary }: { summary: ReserveSummary }): ReactNode {
       </Text>
       <Text variant="caption" color="muted">
         {unpaidYears.length === 0
-          ? 'Your tax reserve for what you have earned so far'
-          : `${formatMoney(currentYear.outstandingMinor)} of tax for this year, ${formatMoney(earlierMinor)} from before`}
+          ? 'Your tax reserve for what you’ve earned so far'
+          : `${formatMoney(currentYear.outstandingMinor)} for this year, plus the unpaid tax below`}
       </Text>
     </Touchable>
   );
 }
 
-function UnpaidYearSection({ year }: { year: YearReserve }): ReactNode {
+/** One row for any number of years, which keeps the card short. It opens the oldest. */
+function UnpaidYearsSection({ summary }: { summary: ReserveSummary }): ReactNode {
+  const { unpaidYears, unpaidMinor } = summary;
   const { formatMoney } = useFormatter();
   const { taxYearStart } = useProfile();
+  const oldestYear = unpaidYears.at(-1);
+  if (oldestYear === undefined) return null;
+
+  const yearLabel = formatTaxYear(oldestYear.taxYear, taxYearStart);
   return (
     <>
       <Touchable
-        onPress={() => router.navigate(getReserveHref(year.taxYear))}
-        style={styles.unpaidYear}
+        onPress={() => router.navigate(getReserveHref(oldestYear.taxYear))}
+        style={styles.unpaidYears}
       >
         <Text variant="label" color="warning" style={styles.fill}>
-          Unpaid tax for {formatTaxYear(year.taxYear, taxYearStart)}
+          Unpaid tax {unpaidYears.length === 1 ? 'for' : 'since'} {yearLabel}
         </Text>
         <Text isTabular variant="label" color="warning">
-          {formatMoney(year.outstandingMinor)}
+          {formatMoney(unpaidMinor)}
         </Text>
         <Icon name="chevron-forward" size={16} color="warning" />
       </Touchable>
@@ -90,7 +96,9 @@ function TotalSection({ year }: { year: YearReserve }): ReactNode {
       </HStack>
       <HStack gap="sm" style={styles.explanation}>
         <Text variant="caption" color="muted" style={styles.fill}>
-          If the whole year goes like this
+          {year.liabilities.sales.yearMinor > 0
+            ? `Full year at this pace, ${getTaxLabel(address.country, 'middle')} so far`
+            : 'For a full year at this pace'}
         </Text>
         {year.isEarlyEstimate && <StatusPill label="Early estimate" tone="warning" />}
       </HStack>
@@ -103,9 +111,7 @@ export function ReserveCard({ summary }: { summary: ReserveSummary }): ReactNode
   return (
     <Card isFlush aria-label="Tax reserve">
       <SetAsideSection summary={summary} />
-      {summary.unpaidYears.map((year) => (
-        <UnpaidYearSection key={year.taxYear} year={year} />
-      ))}
+      <UnpaidYearsSection summary={summary} />
       <TotalSection year={summary.currentYear} />
     </Card>
   );
@@ -114,8 +120,8 @@ export function ReserveCard({ summary }: { summary: ReserveSummary }): ReactNode
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   section: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
-  explanation: { marginBottom: spacing.xs },
-  unpaidYear: {
+  explanation: { marginBottom: spacing.sm },
+  unpaidYears: {
     minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',
     alignItems: 'center',

@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 
 import { getTaxLabel } from '@/domain/countries';
 import { negateAmount } from '@/domain/decimal';
+import { formatCount } from '@/domain/plural';
 import { taxKindSchema, type TaxKind } from '@/domain/records/tax-payment';
 import { EARLY_ESTIMATE_DAYS } from '@/domain/tax/reserve';
 import { useProfile } from '@/providers/profile-context';
@@ -60,7 +61,7 @@ function ProjectionStep({ year }: StepProps): ReactNode {
         hint={
           year.hasEnded
             ? 'The year is over, so nothing is projected'
-            : `${formatMoney(profitMinor)} ÷ ${elapsedDays} ${elapsedDays === 1 ? 'day' : 'days'} × ${yearDays} days`
+            : `${formatMoney(profitMinor)} ÷ ${formatCount(elapsedDays, 'day')} × ${yearDays} days`
         }
         amountMinor={year.projectedProfitMinor}
       />

@@ -37,6 +37,7 @@ export interface ReserveSummary {
   currentYear: YearReserve;
   /** Finished years whose tax is neither paid nor marked settled, newest first. */
   unpaidYears: YearReserve[];
+  unpaidMinor: number;
   /** What to have set aside by today, for the current year and the unpaid ones. */
   setAsideMinor: number;
   /** True when the books begin in mid-year and the user has not entered the earlier profit. */
@@ -121,7 +122,12 @@ export async function getReserveSummary(db: Database, today: IsoDate): Promise<R
   );
   // A refund for a year that was kept in other books is no debt.
   const unpaidYears = earlierYears.filter((year) => year.hasRecords && year.outstandingMinor > 0);
-  const setAsideMinor = sumBy([currentYear, ...unpaidYears], (year) => year.outstandingMinor);
-  const needsOpeningProfit = await isOpeningProfitMissing(db, currentYear);
-  return { currentYear, unpaidYears, setAsideMinor, needsOpeningProfit };
+  const unpaidMinor = sumBy(unpaidYears, (year) => year.outstandingMinor);
+  return {
+    currentYear,
+    unpaidYears,
+    unpaidMinor,
+    setAsideMinor: currentYear.outstandingMinor + unpaidMinor,
+    needsOpeningProfit: await isOpeningProfitMissing(db, currentYear),
+  };
 }

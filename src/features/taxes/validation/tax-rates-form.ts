@@ -13,6 +13,27 @@ import {
 } from '@/domain/validation/number-fields';
 import { createOptionalField } from '@/domain/validation/text-fields';
 
+function isParsed(value: unknown): value is number {
+  return Number.isInteger(value);
+}
+
+/** Also runs when some fields did not parse, so that one save shows every error. */
+function checkBrackets(brackets: Bracket[], format: FieldFormat, context: z.RefinementCtx) {
+  const addIssue = (index: number, field: keyof Bracket, message: string) =>
+    context.addIssue({ code: 'custom', path: ['brackets', index, field], message });
+
+  for (const [index, { upToMinor, rateE3, rateToE3 }] of brackets.entries()) {
+    const previousMinor = brackets[index - 1]?.upToMinor;
+    if (isParsed(upToMinor) && isParsed(previousMinor) && upToMinor <= previousMinor) {
+      const previousText = formatMoneyField(previousMinor, format);
+      addIssue(index, 'upToMinor', `Enter more than ${previousText}, where bracket ${index} ends.`);
+    }
+    if (isParsed(rateE3) && isParsed(rateToE3) && rateToE3 < rateE3) {
+      addIssue(index, 'rateToE3', 'Enter at least the starting rate, or leave this empty.');
+    }
+  }
+}
+
 /** The form keeps the open-ended top bracket apart, as it has a rate and no limit. */
 function createBracketsSchema(format: FieldFormat) {
   const percent = createPercentField(format);
@@ -23,24 +44,8 @@ function createBracketsSchema(format: FieldFormat) {
   });
   return z
     .object({ brackets: z.array(bracketSchema), topRateE3: percent })
-    .superRefine(({ brackets }, context) => {
-      for (const [index, { upToMinor, rateE3, rateToE3 }] of brackets.entries()) {
-        const previousMinor = brackets[index - 1]?.upToMinor ?? 0;
-        if (upToMinor <= previousMinor) {
-          context.addIssue({
-            code: 'custom',
-            path: ['brackets', index, 'upToMinor'],
-            message: `Enter more than ${formatMoneyField(previousMinor, format)}, where bracket ${index} ends.`,
-          });
-        }
-        if (rateToE3 !== null && rateToE3 < rateE3) {
-          context.addIssue({
-            code: 'custom',
-            path: ['brackets', index, 'rateToE3'],
-            message: 'Enter at least the starting rate, or leave this empty.',
-          });
-        }
-      }
+    .superRefine(({ brackets }, context) => checkBrackets(brackets, format, context), {
+      when: () => true,
     })
     .transform(({ brackets, topRateE3 }): Bracket[] => [
       ...brackets,
