@@ -1,8 +1,11 @@
 import '@expo/metro-runtime';
+import './url-parameters';
 import { maybeCompleteAuthSession } from 'expo-web-browser';
 
 import { cryptography } from '@/services/device/cryptography';
+import { addFileEncryption } from '@/services/device/file-encryption';
 import { createImageService } from '@/services/device/image-service';
+import { createKeyring } from '@/services/device/keyring';
 import { start } from '@/start';
 
 import { installConsoleControls } from './controls';
@@ -10,7 +13,7 @@ import { seedDatabase } from './seed';
 import { appSwitcher } from './stand-ins/app-switcher';
 import { biometrics } from './stand-ins/biometrics';
 import { backend, SIGN_IN_REDIRECT_PATH } from './stand-ins/backend';
-import { clock, setNow } from './stand-ins/clock';
+import { clock } from './stand-ins/clock';
 import { createDatabaseFile } from './stand-ins/database-file';
 import { fileStore } from './stand-ins/file-store';
 import { HtmlView } from './stand-ins/html-view';
@@ -18,18 +21,19 @@ import { printFonts } from './stand-ins/print-fonts';
 import { printer } from './stand-ins/printer';
 import { secretStore } from './stand-ins/secret-store';
 import { shareSheet } from './stand-ins/share-sheet';
-import { takeUrlParameter } from './url-parameters';
 
 function startWithStandIns(): void {
   const now = takeUrlParameter('now');
   if (now !== null) setNow(now);
 
-  const lifecycle = start({
+  const keyring = createKeyring(secretStore);
+
+const lifecycle = start({
     backend,
     clock,
     cryptography,
-    databaseFile: createDatabaseFile(seedDatabase),
-    fileStore,
+    databaseFile: createDatabaseFile(keyring, seedDatabase),
+    fileStore: addFileEncryption(fileStore, keyring),
     secretStore,
     printer,
     printFonts,

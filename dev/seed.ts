@@ -6,7 +6,7 @@ import { openStore } from '@/storage/store';
 
 import { saveSampleBusiness } from './sample/sample-business';
 import { clock } from './stand-ins/clock';
-import { takeUrlParameter } from './url-parameters';
+import { takeSampleRequest } from './url-parameters';
 
 import type { SqlDriver } from '@/storage/driver';
 import type { Transaction } from '@/storage/transaction';
@@ -32,7 +32,7 @@ export async function saveRecordsByEntity(
 
 /** Stores the requested records before the first render, so that a deep link finds them. */
 export async function seedDatabase(driver: SqlDriver): Promise<void> {
-  const isSampleRequested = takeUrlParameter('sample') !== null;
+  const isSampleRequested = takeSampleRequest();
   const recordsJson = await window.takeInitialRecords?.();
   if (!isSampleRequested && !recordsJson) return;
 

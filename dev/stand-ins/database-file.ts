@@ -10,6 +10,7 @@ import { createSqlDriver } from '@/services/device/sql-driver';
 
 import { throwIfFailing } from './failures';
 
+import type { Keyring } from '@/services/device/keyring';
 import type { DatabaseFile } from '@/services/services';
 import type { SqlDriver } from '@/storage/driver';
 
@@ -44,10 +45,12 @@ function addCommitFailure(driver: SqlDriver): SqlDriver {
 }
 
 /**
- * expo-sqlite's web build, which has no encryption.
+ * expo-sqlite's web build, which has no encryption. The keys are managed as on a phone, since
+ * the file store uses them.
  * @param prepareDatabase Runs on each new connection before the app receives it.
  */
 export function createDatabaseFile(
+  keyring: Keyring,
   prepareDatabase: (driver: SqlDriver) => Promise<void>,
 ): DatabaseFile {
   let hasTabLock = false;
@@ -63,6 +66,7 @@ export function createDatabaseFile(
   return {
     async openConnection() {
       const driver = createSqlDriver(await getConnection());
+      if ((await keyring.findKeys()) === null) await keyring.createKeys();
       await prepareDatabase(driver);
       return addCommitFailure(driver);
     },
@@ -76,6 +80,7 @@ export function createDatabaseFile(
     async deleteDatabase() {
       await connection?.closeAsync();
       connection = undefined;
+      await keyring.deleteKeys();
       await deleteDatabaseAsync(DATABASE_NAME);
       await deleteDatabaseAsync(BACKUP_NAME);
     },

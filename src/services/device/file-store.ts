@@ -1,6 +1,6 @@
-import { aesDecryptAsync, aesEncryptAsync, AESEncryptionKey, AESSealedData } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
 
+import { addFileEncryption } from './file-encryption';
 import {
   deleteIfExists,
   deleteModuleOutput,
@@ -14,38 +14,24 @@ import type { Keyring } from './keyring';
 
 const PARTIAL_FILE_NAME = 'partial';
 
-/** Stores each file with AES-256-GCM, as nonce, ciphertext and tag. */
-export function createFileStore(keyring: Keyring): FileStore {
-  const directory = new Directory(Paths.document, 'files');
-
-  async function importFileKey(): Promise<AESEncryptionKey> {
-    const keys = await keyring.findKeys();
-    if (keys === null) throw new Error('The keyring has no fileKey until the database is opened');
-    return AESEncryptionKey.import(keys.fileKey, 'hex');
-  }
-
-  /** Renames a complete file into place, so that full storage cannot leave a truncated one. */
-  function writeAtomically(fileId: string, bytes: Uint8Array): void {
-    const partialFile = new File(ensureDirectory(directory), PARTIAL_FILE_NAME);
-    try {
-      partialFile.write(bytes);
-    } catch (error) {
-      deleteTemporaryEntry(partialFile);
-      throw error;
-    }
-    partialFile.moveSync(new File(directory, fileId), { overwrite: true });
-  }
-
+function createDirectoryStore(directory: Directory): FileStore {
   return {
     async writeFile(fileId, bytes) {
-      const sealedData = await aesEncryptAsync(bytes, await importFileKey());
-      writeAtomically(fileId, await sealedData.combined());
+      // A complete file is renamed to `fileId`, so that full storage cannot leave a truncated one.
+      // Both calls are synchronous, so concurrent writes can share the partial file's name.
+      const partialFile = new File(ensureDirectory(directory), PARTIAL_FILE_NAME);
+      try {
+        partialFile.write(bytes);
+      } catch (error) {
+        deleteTemporaryEntry(partialFile);
+        throw error;
+      }
+      partialFile.moveSync(new File(directory, fileId), { overwrite: true });
     },
 
     async readFile(fileId) {
       const file = new File(directory, fileId);
-      if (!file.exists) return null;
-      return aesDecryptAsync(AESSealedData.fromCombined(await file.bytes()), await importFileKey());
+      return file.exists ? file.bytes() : null;
     },
 
     deleteFile: async (fileId) => deleteIfExists(new File(directory, fileId)),
@@ -56,4 +42,8 @@ export function createFileStore(keyring: Keyring): FileStore {
       deleteModuleOutput();
     },
   };
+}
+
+export function createFileStore(keyring: Keyring): FileStore {
+  return addFileEncryption(createDirectoryStore(new Directory(Paths.document, 'files')), keyring);
 }
