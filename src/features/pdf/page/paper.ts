@@ -1,12 +1,9 @@
+import { PAPER_SIZES_PT } from '@/domain/paper-sizes';
+
 import type { PaperSize } from '@/domain/records/profile';
 import type { PrintJob } from '@/services/services';
 
 const CSS_PIXELS_PER_POINT = 96 / 72;
-
-const PAPER_SIZES_PT: Record<PaperSize, Size> = {
-  a4: { width: 595, height: 842 },
-  letter: { width: 612, height: 792 },
-};
 
 export const PAGE_MARGINS_PT: PrintJob['marginsPt'] = { top: 36, right: 36, bottom: 38, left: 36 };
 

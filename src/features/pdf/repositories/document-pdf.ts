@@ -36,7 +36,8 @@ async function loadOrRenderPdf(runtime: PdfRuntime, documentId: string): Promise
     throw new RuleError('document_not_finalised', 'Finalise this draft to get its PDF.');
   }
   const fileName = getPdfFileName(document);
-  const storedFile = pdfRecord && (await files.loadFile(pdfRecord.fileId));
+  // An unreadable file is rendered again, like a missing one.
+  const storedFile = pdfRecord && (await files.loadFile(pdfRecord.fileId).catch(() => null));
   if (storedFile) return { ...storedFile, fileId: pdfRecord.fileId, fileName };
 
   const { job, isLogoMissing } = await buildDocumentPrintJob(runtime, document);

@@ -1,10 +1,9 @@
-import { encode } from 'base64-arraybuffer';
+import { loadDataUri } from '@/services/files/data-uri';
 
 import { buildPrintJob } from '../page/page-frame';
 import { renderDocumentPage } from '../templates/document-page';
 
 import type { FinalisedDocument } from '@/domain/records/document';
-import type { FileRepository } from '@/services/files/file-repository';
 import type { Runtime } from '@/services/runtime';
 import type { PrintJob } from '@/services/services';
 
@@ -12,11 +11,6 @@ export interface DocumentPrintJob {
   job: PrintJob;
   /** True when the snapshot names a logo whose file is unavailable, so the page omits it. */
   isLogoMissing: boolean;
-}
-
-async function loadDataUri(files: FileRepository, fileId: string): Promise<string | null> {
-  const file = await files.loadFile(fileId);
-  return file && `data:${file.mimeType};base64,${encode(new Uint8Array(file.bytes).buffer)}`;
 }
 
 /** Builds the self-contained page that both the preview and the printer receive. */

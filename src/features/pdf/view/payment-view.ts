@@ -2,6 +2,7 @@ import { friendlyFormatIBAN } from 'ibantools';
 
 import { buildEpcPayload } from './epc-payload';
 import { collectLabelledValues, type LabelledValue } from './labelled-value';
+import { getAmountDue } from './totals-view';
 
 import type { DocumentLocale } from './document-locale';
 import type { FinalisedDocument } from '@/domain/records/document';
@@ -21,7 +22,7 @@ export function buildPaymentView(
 ): PaymentView | null {
   const { wording, formatDate, formatMoney } = locale;
   const { type, currency, dueDate, reminder, snapshot } = document;
-  const amountMinor = reminder?.openMinor ?? document.grossMinor;
+  const amountMinor = getAmountDue(document);
   if ((type !== 'invoice' && type !== 'reminder') || amountMinor <= 0) return null;
 
   const { name, iban, bic, paymentDetails } = snapshot.seller;

@@ -72,29 +72,43 @@ function buildTotal(label: string, value: string, document: FinalisedDocument): 
   };
 }
 
+/** Returns the amount that the document asked for when it was finalised. */
+export function getAmountDue({ type, grossMinor, reminder, snapshot }: FinalisedDocument): number {
+  if (reminder) return reminder.openMinor;
+  return type === 'invoice' ? grossMinor - (snapshot.prepaidMinor ?? 0) : grossMinor;
+}
+
 /** Returns null for a delivery note, which has no amounts. */
 export function buildTotalsView(
   document: FinalisedDocument,
   locale: DocumentLocale,
 ): TotalsView | null {
   const { wording, formatMoney } = locale;
-  const { reminder, snapshot } = document;
-  if (document.type === 'delivery_note') return null;
-  if (reminder) {
-    const { openMinor } = reminder;
-    const settledMinor = snapshot.source ? snapshot.source.grossMinor - openMinor : 0;
+  const { type, grossMinor, snapshot } = document;
+  if (type === 'delivery_note') return null;
+
+  const dueMinor = getAmountDue(document);
+  if (type === 'reminder') {
+    const settledMinor = snapshot.source ? snapshot.source.grossMinor - dueMinor : 0;
     return {
       subtotals: collectLabelledValues([
         [wording.settledAmount, settledMinor > 0 && formatMoney(-settledMinor)],
       ]),
-      total: buildTotal(wording.openAmount, formatMoney(openMinor), document),
+      total: buildTotal(wording.openAmount, formatMoney(dueMinor), document),
       conversions: [],
       taxNote: '',
     };
   }
+
+  const isPrepaid = dueMinor !== grossMinor;
+  const prepayment = collectLabelledValues([
+    [wording.total, isPrepaid && formatMoney(grossMinor)],
+    [wording.settledAmount, isPrepaid && formatMoney(dueMinor - grossMinor)],
+  ]);
+  const totalLabel = isPrepaid ? wording.openAmount : wording.total;
   return {
-    subtotals: buildSubtotals(document, locale),
-    total: buildTotal(wording.total, formatMoney(document.grossMinor), document),
+    subtotals: [...buildSubtotals(document, locale), ...prepayment],
+    total: buildTotal(totalLabel, formatMoney(dueMinor), document),
     conversions: buildConversions(document, locale),
     taxNote: snapshot.taxNote,
   };
