@@ -5,8 +5,8 @@ const MAX_STEM_LENGTH = 60;
 const UNSAFE_CHARACTERS = /[\s\0-/:-@[-`{-\x9f\u200b-\u200f\u202a-\u202e\u2060-\u2069]+/g;
 
 /** Converts free text to a file name without extension that is valid on every file system. */
-export function toFileStem(text: string): string {
+export function toFileStem(text: string, maxLength = MAX_STEM_LENGTH): string {
   const words = text.normalize('NFC').replace(UNSAFE_CHARACTERS, ' ').trim();
-  const stem = [...words].slice(0, MAX_STEM_LENGTH).join('').trim().replaceAll(' ', '-');
+  const stem = [...words].slice(0, maxLength).join('').trim().replaceAll(' ', '-');
   return stem || 'Document';
 }

@@ -1,0 +1,86 @@
+import { useState, type ReactNode } from 'react';
+
+import { Button } from '@/components/button';
+import { OptionRow } from '@/components/picker-sheet';
+import { QueryView } from '@/components/query-view';
+import { RowGroup } from '@/components/row';
+import { Screen } from '@/components/screen';
+import { getPeriod } from '@/domain/periods';
+import { PeriodPicker } from '@/features/taxes/components/period-picker';
+import { useProfile } from '@/providers/profile-context';
+import { useToday } from '@/providers/today-provider';
+import { useLiveQuery } from '@/providers/use-live-query';
+
+import { ExportResult } from '../components/export-result';
+import { RecordSummary } from '../components/record-summary';
+import { TaskProgress } from '../components/task-progress';
+import { useExport } from '../hooks/use-export';
+import { countExportRecords } from '../repositories/export-records';
+
+import type { ExportFormat } from '../repositories/export-plan';
+import type { Option } from '@/components/option';
+
+const FORMAT_OPTIONS: Option<ExportFormat>[] = [
+  {
+    value: 'zip',
+    label: 'ZIP archive',
+    description: 'Spreadsheets, invoice PDFs and receipts, for your accountant',
+  },
+  { value: 'csv', label: 'CSV file', description: 'One spreadsheet of all records, by date' },
+];
+
+export function ExportScreen(): ReactNode {
+  const { taxYearStart } = useProfile();
+  const today = useToday();
+  const [period, setPeriod] = useState(() => getPeriod('year', today, taxYearStart));
+  const [format, setFormat] = useState<ExportFormat>('zip');
+  const controller = useExport();
+  const { progress, partStates, startExport, cancelTask } = controller;
+  const countsQuery = useLiveQuery(
+    ['exportCounts', period.startDate, period.endDate],
+    (db) => countExportRecords(db, period),
+    { keepsPreviousData: true },
+  );
+  const isEmpty = countsQuery.data && Object.values(countsQuery.data).every((count) => count === 0);
+
+  const footer =
+    progress && partStates.length === 0 ? (
+      <TaskProgress progress={progress} onCancel={cancelTask} />
+    ) : (
+      <Button
+        label={`Export ${format.toUpperCase()}`}
+        icon="share-outline"
+        isDisabled={isEmpty}
+        onPress={() => startExport({ format, range: period, today })}
+      />
+    );
+
+  // A running export is cancelled when its period or format changes, as it would no longer match.
+  return (
+    <Screen title="Export" footer={footer}>
+      <PeriodPicker
+        period={period}
+        yearStart={taxYearStart}
+        onChange={(nextPeriod) => {
+          cancelTask();
+          setPeriod(nextPeriod);
+        }}
+      />
+      <RowGroup title="Format">
+        {FORMAT_OPTIONS.map((option) => (
+          <OptionRow
+            key={option.value}
+            option={option}
+            isSelected={option.value === format}
+            onPress={() => {
+              cancelTask();
+              setFormat(option.value);
+            }}
+          />
+        ))}
+      </RowGroup>
+      <QueryView query={countsQuery}>{(counts) => <RecordSummary counts={counts} />}</QueryView>
+      {partStates.length > 0 && <ExportResult controller={controller} />}
+    </Screen>
+  );
+}
