@@ -153,9 +153,10 @@ async function sumReportFigures(books, ranges) {
   const sums = {};
   for (const range of ranges) {
     const { expenses, ...profitFigures } = await books.getProfitAndLoss(range);
-    const { sales, ...vatFigures } = await books.getVatReturn(range);
+    const { sales, boxes, ...vatFigures } = await books.getVatReturn(range);
     const figures = [
       ...Object.entries({ ...profitFigures, ...vatFigures }),
+      ...boxes.map(({ number, amountMinor }) => [`box ${number}`, amountMinor]),
       ...expenses.map(({ category, netMinor }) => [category, netMinor]),
       ...sales.map(({ vatRateE3, netMinor }) => [`net at ${vatRateE3}`, netMinor]),
       ...sales.map(({ vatRateE3, vatMinor }) => [`VAT at ${vatRateE3}`, vatMinor]),

@@ -1,6 +1,5 @@
 import { describe, expect, test } from 'vitest';
 
-import { listReturnBoxes } from '@/domain/tax/vat-return';
 import { listLedgerRows, sumLedgerRows } from '@/features/taxes/repositories/ledger-entries';
 
 import { buildCancellation, buildNetLine, createRange, createYearRange, openBooks } from './books';
@@ -240,8 +239,8 @@ describe('expenses', () => {
 });
 
 describe('return boxes', () => {
-  async function getBoxes(books, country, currency) {
-    const boxes = listReturnBoxes(await books.getVatReturn(YEAR), { country, currency });
+  async function getBoxes(books) {
+    const { boxes } = await books.getVatReturn(YEAR);
     return Object.fromEntries(boxes.map(({ number, amountMinor }) => [number, amountMinor]));
   }
 
@@ -260,7 +259,7 @@ describe('return boxes', () => {
     await books.addPaidInvoice({ netMinor: 400_00, taxTreatment: 'outside_scope' });
     await books.addExpense();
 
-    expect(await getBoxes(books, 'DE', 'EUR')).toEqual({
+    expect(await getBoxes(books)).toEqual({
       81: 1_000_00,
       86: 100_00,
       21: 300_00,
@@ -277,7 +276,7 @@ describe('return boxes', () => {
     await books.addPaidInvoice({ netMinor: 400_00, taxTreatment: 'outside_scope' });
     await books.addExpense({ vatMinor: 40_00 });
 
-    expect(await getBoxes(books, 'GB', 'GBP')).toEqual({
+    expect(await getBoxes(books)).toEqual({
       1: 200_00,
       3: 200_00,
       4: 40_00,
@@ -288,7 +287,9 @@ describe('return boxes', () => {
   });
 
   test('none where the books are not in the form’s currency', async () => {
-    expect(await getBoxes(await openBooks(), 'GB', 'EUR')).toEqual({});
+    const books = await openBooks({ country: 'GB', profile: { currency: 'EUR' } });
+
+    expect(await getBoxes(books)).toEqual({});
   });
 });
 
@@ -318,7 +319,7 @@ describe('the records behind a figure', () => {
     const books = await openBooks();
     await books.addExpense({ vendor: 'Timber yard' });
     await books.addExpense({ vendor: 'Railway', category: 'travel', netMinor: 50_00 });
-    const filter = { ...YEAR, account: 'expense', amount: 'netMinor', category: 'travel' };
+    const filter = { ...YEAR, account: 'expense', amount: 'netMinor', categories: ['travel'] };
 
     const { rows } = await books.store.read((db) => listLedgerRows(db, filter, null));
 

@@ -2,6 +2,7 @@ import { describe, expect, test } from 'vitest';
 
 import { createTaxSettings } from '@/domain/tax/tax-settings';
 import { getRatesSource } from '@/features/taxes/rates-description';
+import { saveTaxCalendar } from '@/features/taxes/repositories/tax-calendar';
 import {
   getTaxSettings,
   updateTaxRates,
@@ -115,4 +116,17 @@ test('brackets out of order cannot be stored', async () => {
   await expect(
     books.store.write((tx) => updateTaxRates(tx, 2027, { incomeBrackets })),
   ).rejects.toThrow('upToMinor must increase');
+});
+
+test('a tax-year start that renumbers the current year keeps its rates and opening profit', async () => {
+  const books = await openBooks(CORPORATION_AT_15);
+  await books.store.write((tx) => updateTaxSettings(tx, 2027, { openingProfitMinor: 100_00 }));
+
+  await books.store.write((tx) => saveTaxCalendar(tx, { taxYearStart: '07-01' }));
+
+  expect(await getSettings(books, 2026)).toMatchObject({
+    ...CORPORATION_AT_15,
+    openingProfitMinor: 100_00,
+  });
+  expect((await getSettings(books, 2027)).openingProfitMinor).toBeNull();
 });

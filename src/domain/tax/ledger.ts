@@ -70,10 +70,29 @@ export function createExpenseEntry(expense: Expense): LedgerEntry {
   };
 }
 
+/** The entries behind one figure, and which of their amounts it sums. */
+export interface LedgerSelection {
+  account: LedgerAccount;
+  amount: keyof LedgerAmounts;
+  categories?: LedgerCategory[];
+  vatRateE3?: number;
+}
+
+export function sumSelection(totals: readonly LedgerTotal[], selection: LedgerSelection): number {
+  const { account, amount, categories, vatRateE3 } = selection;
+  const selectedTotals = totals.filter(
+    (total) =>
+      total.account === account &&
+      (categories === undefined || categories.includes(total.category)) &&
+      (vatRateE3 === undefined || total.vatRateE3 === vatRateE3),
+  );
+  return sumBy(selectedTotals, (total) => total[amount]);
+}
+
 export function sumAccount(
   totals: readonly LedgerTotal[],
   account: LedgerAccount,
   amount: keyof LedgerAmounts,
 ): number {
-  return sumBy(totals, (total) => (total.account === account ? total[amount] : 0));
+  return sumSelection(totals, { account, amount });
 }

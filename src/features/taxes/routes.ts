@@ -1,12 +1,15 @@
-import type { RecordsParams } from './validation/route-params';
 import type { DateRange } from '@/domain/dates';
+import type { LedgerSelection } from '@/domain/tax/ledger';
 import type { Href } from 'expo-router';
 
 export function getRecordsHref(
   { startDate, endDate }: DateRange,
-  query: Omit<RecordsParams, keyof DateRange>,
+  selection: LedgerSelection & { title: string },
 ): Href {
-  return { pathname: '/taxes/records', params: { ...query, startDate, endDate } };
+  return {
+    pathname: '/taxes/records',
+    params: { ...selection, categories: selection.categories?.join(','), startDate, endDate },
+  };
 }
 
 export function getDeductionHref(

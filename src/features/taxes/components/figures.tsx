@@ -35,5 +35,5 @@ export function Figures({ figures }: FiguresProps): ReactNode {
 
 const styles = StyleSheet.create({
   figures: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  figure: { flexGrow: 1, minWidth: '28%' },
+  figure: { flexGrow: 1, minWidth: '31%' },
 });

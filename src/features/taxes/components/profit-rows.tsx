@@ -21,8 +21,8 @@ interface ProfitRowsProps {
 export function ProfitRows({ range, profitAndLoss, showsCategories }: ProfitRowsProps): ReactNode {
   const profile = useProfile();
 
-  function getExpensesHref(title: string, category?: CostCategory): Href {
-    return getRecordsHref(range, { title, account: 'expense', amount: 'netMinor', category });
+  function getExpensesHref(title: string, categories?: CostCategory[]): Href {
+    return getRecordsHref(range, { title, account: 'expense', amount: 'netMinor', categories });
   }
 
   return (
@@ -45,7 +45,7 @@ export function ProfitRows({ range, profitAndLoss, showsCategories }: ProfitRows
             variant="detail"
             label={CATEGORY_LABELS[category]}
             amountMinor={negateAmount(netMinor)}
-            href={getExpensesHref(CATEGORY_LABELS[category], category)}
+            href={getExpensesHref(CATEGORY_LABELS[category], [category])}
           />
         ))}
       <FigureRow

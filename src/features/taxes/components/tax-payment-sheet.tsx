@@ -1,3 +1,5 @@
+import { useWatch } from 'react-hook-form';
+
 import { Button } from '@/components/button';
 import { Columns } from '@/components/columns';
 import { useConfirm } from '@/components/confirm-dialog';
@@ -7,7 +9,6 @@ import { FormSheet } from '@/components/form/form-sheet';
 import { SelectField } from '@/components/form/select-field';
 import { MoneyField } from '@/components/form/text-field';
 import { useFieldFormat, useZodForm } from '@/components/form/use-zod-form';
-import { Text } from '@/components/text';
 import { showToast } from '@/components/toast';
 import { taxKindSchema, type TaxPayment } from '@/domain/records/tax-payment';
 import { formatTaxYear } from '@/domain/tax/tax-years';
@@ -18,6 +19,7 @@ import { useToday } from '@/providers/today-provider';
 
 import { useCurrentTaxYear } from '../hooks/use-tax-year';
 import { getTaxKindLabel } from '../labels';
+import { UnpaidYearSuggestion } from './unpaid-year-suggestion';
 import { listEarlierYears } from '../repositories/reserve';
 import { saveTaxPayment, type TaxPaymentInput } from '../repositories/tax-payments';
 import { createTaxPaymentSchema } from '../validation/tax-payment-form';
@@ -53,6 +55,10 @@ export function TaxPaymentSheet({ taxPayment, onClose }: TaxPaymentSheetProps): 
     date: taxPayment.date ?? today,
   });
   const { control } = form;
+  const [direction, chosenKind, chosenYear] = useWatch({
+    control,
+    name: ['direction', 'kind', 'taxYear'],
+  });
   const kindOptions = taxKindSchema.options.map((kind) => ({
     value: kind,
     label: getTaxKindLabel(kind, address.country),
@@ -81,14 +87,18 @@ export function TaxPaymentSheet({ taxPayment, onClose }: TaxPaymentSheetProps): 
     <FormSheet title="Tax payment" form={form} onSave={savePayment} onClose={onClose}>
       <SegmentedField control={control} name="direction" label="Type" options={DIRECTION_OPTIONS} />
       <ChipField control={control} name="kind" label="Which tax" options={kindOptions} />
+      {id === undefined && direction === 'payment' && chosenKind !== null && (
+        <UnpaidYearSuggestion
+          kind={chosenKind}
+          taxYear={chosenYear}
+          onAccept={(year) => form.setValue('taxYear', year)}
+        />
+      )}
       <MoneyField control={control} name="amount" label="Amount" />
       <Columns>
         <DateField control={control} name="date" label="Date" maxDate={today} />
         <SelectField control={control} name="taxYear" label="For tax year" options={yearOptions} />
       </Columns>
-      <Text variant="caption" color="muted">
-        Choose the year that the tax is for. It can be earlier than the year you paid in.
-      </Text>
       {id !== undefined && (
         <Button
           variant="dangerText"

@@ -10,15 +10,11 @@ import type { ReactNode } from 'react';
 
 interface TaxYearStepperProps {
   taxYear: number;
-  maxYear?: number;
+  maxYear: number;
   onChange(taxYear: number): void;
 }
 
-export function TaxYearStepper({
-  taxYear,
-  maxYear = Infinity,
-  onChange,
-}: TaxYearStepperProps): ReactNode {
+export function TaxYearStepper({ taxYear, maxYear, onChange }: TaxYearStepperProps): ReactNode {
   const { taxYearStart } = useProfile();
   const formatter = useFormatter();
   return (

@@ -1,6 +1,6 @@
-import { and, between, desc, eq, getTableColumns, ne, sql } from 'drizzle-orm';
+import { and, between, desc, eq, getTableColumns, inArray, ne, sql } from 'drizzle-orm';
 
-import { sumAccount } from '@/domain/tax/ledger';
+import { sumSelection, type LedgerEntry, type LedgerSelection } from '@/domain/tax/ledger';
 import { selectPage, type Cursor, type Page } from '@/storage/paging';
 import { expenses } from '@/storage/schema/books';
 import { documents } from '@/storage/schema/documents';
@@ -10,21 +10,9 @@ import { isAnyOf } from '@/storage/sql-helpers';
 import { getLedgerTotals } from './ledger-totals';
 
 import type { DateRange } from '@/domain/dates';
-import type {
-  LedgerAccount,
-  LedgerAmounts,
-  LedgerCategory,
-  LedgerEntry,
-} from '@/domain/tax/ledger';
 import type { Database } from '@/storage/database';
 
-export interface LedgerFilter extends DateRange {
-  account: LedgerAccount;
-  category?: LedgerCategory;
-  vatRateE3?: number;
-  /** The amount that the figure sums. Entries where it is 0 are left out. */
-  amount: keyof LedgerAmounts;
-}
+type LedgerFilter = DateRange & LedgerSelection;
 
 export interface LedgerRow extends LedgerEntry {
   /** The client's or the vendor's name. */
@@ -53,7 +41,7 @@ export function listLedgerRows(
       eq(ledgerEntries.account, filter.account),
       ne(ledgerEntries[filter.amount], 0),
       between(ledgerEntries.date, filter.startDate, filter.endDate),
-      filter.category === undefined ? undefined : eq(ledgerEntries.category, filter.category),
+      filter.categories && inArray(ledgerEntries.category, filter.categories),
       filter.vatRateE3 === undefined ? undefined : eq(ledgerEntries.vatRateE3, filter.vatRateE3),
     ),
     sortColumns: [ledgerEntries.date, ledgerEntries.sourceId, ledgerEntries.vatRateE3],
@@ -65,13 +53,7 @@ export function listLedgerRows(
 
 /** Returns the sum of `filter.amount` over every page of `listLedgerRows`. */
 export async function sumLedgerRows(db: Database, filter: LedgerFilter): Promise<number> {
-  const { account, amount, category, vatRateE3 } = filter;
-  const totals = (await getLedgerTotals(db, filter)).filter(
-    (total) =>
-      (category === undefined || total.category === category) &&
-      (vatRateE3 === undefined || total.vatRateE3 === vatRateE3),
-  );
-  return sumAccount(totals, account, amount);
+  return sumSelection(await getLedgerTotals(db, filter), filter);
 }
 
 /** Returns the entries of these invoices and of their payments, highest rate first. */

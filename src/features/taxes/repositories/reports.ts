@@ -3,13 +3,14 @@ import { sumBy } from '@/domain/decimal';
 import { listPeriods } from '@/domain/periods';
 import { sumAccount } from '@/domain/tax/ledger';
 import { calculateProfitAndLoss, type ProfitAndLoss } from '@/domain/tax/profit-and-loss';
+import { listReturnBoxes, type ReturnBox } from '@/domain/tax/return-boxes';
 import { splitByTaxYear } from '@/domain/tax/tax-years';
 import { calculateVatReturn, type VatReturn } from '@/domain/tax/vat-return';
 import { getProfile } from '@/storage/records';
 
 import { addDeductions } from './deductions';
 import { addLedgerTotals, getLedgerTotals } from './ledger-totals';
-import { loadTaxContext } from './tax-settings';
+import { getJurisdiction, loadTaxContext } from './tax-settings';
 
 import type { Database } from '@/storage/database';
 
@@ -26,9 +27,16 @@ export async function getProfitAndLoss(db: Database, range: DateRange): Promise<
   });
 }
 
-export async function getVatReturn(db: Database, range: DateRange): Promise<VatReturn> {
-  const { vatBasis } = await getProfile(db);
-  return calculateVatReturn(await getLedgerTotals(db, range), vatBasis);
+export async function getVatReturn(
+  db: Database,
+  range: DateRange,
+): Promise<VatReturn & { boxes: ReturnBox[] }> {
+  const profile = await getProfile(db);
+  const totals = await getLedgerTotals(db, range);
+  return {
+    ...calculateVatReturn(totals, profile.vatBasis),
+    boxes: listReturnBoxes(totals, profile.vatBasis, getJurisdiction(profile)),
+  };
 }
 
 export interface MonthTotals extends DateRange {

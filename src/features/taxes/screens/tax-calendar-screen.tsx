@@ -8,13 +8,13 @@ import { useFieldFormat, useZodForm } from '@/components/form/use-zod-form';
 import { Section } from '@/components/section';
 import { showToast } from '@/components/toast';
 import { getTaxLabel } from '@/domain/countries';
-import { updateProfile } from '@/features/settings/repositories/profile';
 import { useProfile } from '@/providers/profile-context';
 import { useRuntime } from '@/providers/runtime-context';
 import { useFormatter } from '@/providers/use-formatter';
 
 import { findFirstLedgerDate } from '../repositories/ledger-totals';
-import { createTaxCalendarSchema, type TaxCalendar } from '../validation/tax-calendar-form';
+import { saveTaxCalendar, type TaxCalendar } from '../repositories/tax-calendar';
+import { createTaxCalendarSchema } from '../validation/tax-calendar-form';
 
 import type { ReactNode } from 'react';
 
@@ -66,7 +66,7 @@ export function TaxCalendarScreen(): ReactNode {
 
   async function saveCalendar(calendar: TaxCalendar): Promise<boolean> {
     if (!(await confirmRestatement(calendar))) return false;
-    await store.write((tx) => updateProfile(tx, calendar));
+    await store.write((tx) => saveTaxCalendar(tx, calendar));
     showToast('Tax settings saved');
     return true;
   }

@@ -45,7 +45,7 @@ export function TaxPaymentsScreen(): ReactNode {
       toolbar={
         <TaxYearStepper
           taxYear={taxYear}
-          maxYear={currentYear}
+          maxYear={currentYear + 1}
           onChange={(year) => router.setParams({ year })}
         />
       }

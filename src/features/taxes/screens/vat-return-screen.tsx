@@ -6,7 +6,6 @@ import { Screen } from '@/components/screen';
 import { getTaxLabel } from '@/domain/countries';
 import { getPeriod } from '@/domain/periods';
 import { CALENDAR_YEAR_START } from '@/domain/tax/tax-years';
-import { listReturnBoxes, type VatReturn } from '@/domain/tax/vat-return';
 import { useProfile } from '@/providers/profile-context';
 import { useToday } from '@/providers/today-provider';
 import { useFormatter } from '@/providers/use-formatter';
@@ -17,10 +16,11 @@ import { PeriodPicker } from '../components/period-picker';
 import { VatRows } from '../components/vat-rows';
 import { getSalesLabel } from '../labels';
 import { getVatReturn } from '../repositories/reports';
-import { getJurisdiction } from '../repositories/tax-settings';
 import { getRecordsHref } from '../routes';
 
 import type { DateRange } from '@/domain/dates';
+import type { ReturnBox } from '@/domain/tax/return-boxes';
+import type { VatReturn } from '@/domain/tax/vat-return';
 
 function SalesByRate({ range, vatReturn }: { range: DateRange; vatReturn: VatReturn }): ReactNode {
   const { address, vatBasis } = useProfile();
@@ -28,7 +28,7 @@ function SalesByRate({ range, vatReturn }: { range: DateRange; vatReturn: VatRet
   if (vatReturn.sales.length === 0) return null;
   const taxLabel = getTaxLabel(address.country, 'middle');
   return (
-    <FigureGroup title={`Sales without ${taxLabel}`}>
+    <FigureGroup title="Net sales">
       {vatReturn.sales.map((line) => {
         const { category, vatRateE3 } = line;
         const title = getSalesLabel(line, formatter);
@@ -46,7 +46,7 @@ function SalesByRate({ range, vatReturn }: { range: DateRange; vatReturn: VatRet
               title,
               account: vatBasis,
               amount: 'taxableMinor',
-              category,
+              categories: [category],
               vatRateE3,
             })}
           />
@@ -56,16 +56,21 @@ function SalesByRate({ range, vatReturn }: { range: DateRange; vatReturn: VatRet
   );
 }
 
-function ReturnBoxes({ vatReturn }: { vatReturn: VatReturn }): ReactNode {
-  const boxes = listReturnBoxes(vatReturn, getJurisdiction(useProfile()));
+function ReturnBoxes({ range, boxes }: { range: DateRange; boxes: ReturnBox[] }): ReactNode {
   if (boxes.length === 0) return null;
   return (
     <FigureGroup
       title="For the official form"
-      footnote="Copy these into your return. Billwren does not file it for you."
+      footnote="Copy these into your return. VAT that you owe on purchases from abroad is not included."
     >
-      {boxes.map(({ number, label, amountMinor }) => (
-        <FigureRow key={number} label={`Box ${number}`} hint={label} amountMinor={amountMinor} />
+      {boxes.map(({ number, label, amountMinor, selection }) => (
+        <FigureRow
+          key={number}
+          label={`Box ${number}`}
+          hint={label}
+          amountMinor={amountMinor}
+          href={selection ? getRecordsHref(range, { ...selection, title: label }) : undefined}
+        />
       ))}
     </FigureGroup>
   );
@@ -93,7 +98,7 @@ export function VatReturnScreen(): ReactNode {
               <VatRows range={period} vatReturn={vatReturn} />
             </FigureGroup>
             <SalesByRate range={period} vatReturn={vatReturn} />
-            <ReturnBoxes vatReturn={vatReturn} />
+            <ReturnBoxes range={period} boxes={vatReturn.boxes} />
           </>
         )}
       </QueryView>

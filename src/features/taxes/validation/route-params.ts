@@ -11,12 +11,15 @@ export const deductionParamsSchema = rangeParamsSchema.extend({
   kind: z.enum(['trips', 'home-office']),
 });
 
-/** Selects the records behind one figure, and which of their amounts it sums. */
 export const recordsParamsSchema = rangeParamsSchema.extend({
   title: z.string(),
   account: z.enum(['paid', 'invoiced', 'expense']),
   amount: z.enum(['netMinor', 'taxableMinor', 'vatMinor']),
-  category: z.enum([...SALES_CATEGORIES, ...COST_CATEGORIES]).optional(),
+  categories: z
+    .string()
+    .transform((text) => text.split(','))
+    .pipe(z.array(z.enum([...SALES_CATEGORIES, ...COST_CATEGORIES])))
+    .optional(),
   vatRateE3: z.coerce.number().int().optional(),
 });
 export type RecordsParams = z.infer<typeof recordsParamsSchema>;

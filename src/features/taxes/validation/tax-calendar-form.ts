@@ -1,9 +1,9 @@
 import { z } from 'zod';
 
-import { profileSchema, type Profile } from '@/domain/records/profile';
+import { profileSchema } from '@/domain/records/profile';
 import { createIntegerField, type FieldFormat } from '@/domain/validation/number-fields';
 
-export type TaxCalendar = Pick<Profile, 'taxYearStart' | 'vatBasis' | 'vatPeriod'>;
+import type { TaxCalendar } from '../repositories/tax-calendar';
 
 /** The last day that every month has. */
 const MAX_START_DAY = 28;
