@@ -11,8 +11,8 @@ import { start } from '@/start';
 import { installConsoleControls } from './controls';
 import { seedDatabase } from './seed';
 import { appSwitcher } from './stand-ins/app-switcher';
-import { biometrics } from './stand-ins/biometrics';
 import { backend, SIGN_IN_REDIRECT_PATH } from './stand-ins/backend';
+import { biometrics } from './stand-ins/biometrics';
 import { clock } from './stand-ins/clock';
 import { createDatabaseFile } from './stand-ins/database-file';
 import { fileStore } from './stand-ins/file-store';
@@ -23,12 +23,9 @@ import { secretStore } from './stand-ins/secret-store';
 import { shareSheet } from './stand-ins/share-sheet';
 
 function startWithStandIns(): void {
-  const now = takeUrlParameter('now');
-  if (now !== null) setNow(now);
-
   const keyring = createKeyring(secretStore);
 
-const lifecycle = start({
+  const lifecycle = start({
     backend,
     clock,
     cryptography,
