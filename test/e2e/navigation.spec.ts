@@ -1,0 +1,46 @@
+import { buildClient, buildFinalisedDocument } from '../support/records';
+import { getButton } from './support/controls';
+import { expect, test } from './support/fixtures';
+
+function getTitle(page) {
+  return page.getByRole('heading', { level: 1 });
+}
+
+test('each tab starts at its own screen', async ({ app, page }) => {
+  await app.open();
+  for (const name of ['Documents', 'Clients', 'More']) {
+    await page.getByRole('tab', { name }).click();
+    await expect(getTitle(page)).toHaveText(name);
+  }
+});
+
+test('a document opens in the current tab', async ({ app, page }) => {
+  const client = buildClient();
+  const invoice = buildFinalisedDocument({ clientId: client.id });
+  await app.open({ path: '/clients', records: { client: [client], document: [invoice] } });
+  await page.getByRole('button', { name: client.name }).click();
+  await page.getByRole('button', { name: invoice.number }).click();
+
+  await expect(getTitle(page)).toContainText(invoice.number);
+  await expect(page.getByRole('tab', { selected: true })).toHaveAccessibleName('Clients');
+});
+
+test('a tap on the selected tab returns to its first screen', async ({ app, page }) => {
+  await app.open({ path: '/more' });
+  await getButton(page, /^Settings/).click();
+  await expect(getTitle(page)).toHaveText('Settings');
+  await page.getByRole('tab', { name: 'More' }).click();
+  await expect(getTitle(page)).toHaveText('More');
+});
+
+for (const [path, buttonName] of [
+  ['/settings', 'Back'],
+  ['/settings/bank', 'Close'],
+  ['/no-such-page', 'Go to the dashboard'],
+]) {
+  test(`a deep link to ${path} has a way to the dashboard`, async ({ app, page }) => {
+    await app.open({ path });
+    await getButton(page, buttonName).click();
+    await expect(getButton(page, 'Create your first invoice')).toBeVisible();
+  });
+}
