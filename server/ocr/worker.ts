@@ -14,6 +14,7 @@ sharp.unblock({
   operation: ['VipsForeignLoadJpegBuffer', 'VipsForeignLoadPngBuffer', 'VipsForeignLoadWebpBuffer'],
 });
 sharp.cache(false);
+sharp.concurrency(1);
 
 async function recogniseReceipt(
   content: Uint8Array,

@@ -53,9 +53,10 @@ const ROLE_MATCHERS = ROLE_PATTERNS.map(([role, source]) => ({
 /** Two decimals after either mark, excluding parts of dates, longer numbers and percentages. */
 const AMOUNT_PATTERN =
   /(?<!\d[.,:/]?)(\d{1,3}(?:[.,']\d{3}){1,2}|\d{1,7}) ?[.,] ?(\d{2})(?![.,:/]?\d| ?%)/g;
-/** A whole amount counts only beside a currency symbol, or in the form "12,-". */
-const WHOLE_AMOUNT_PATTERN =
-  /(?<=[$£€] ?\d{1,6})$|(?<=\s\d{1,6})(?:[.,]--?(?!\d)|(?= ?(?:€|eur)$))/;
+/** The end of a whole amount, which counts only beside a currency symbol or in the form "12,-". */
+const WHOLE_AMOUNT_END = /(?<=[$£€] ?\d+(?:[.,]\d{3})?)$|(?<=\d)(?:[.,]--?(?!\d)|(?= ?(?:€|eur)$))/;
+/** Suggested tips and early-payment discounts state totals that were not charged. */
+const HYPOTHETICAL_TOTAL = /skonto|(?:%.*\btip\b|\btip\b.*%).*total/;
 
 export interface AmountLine {
   role: AmountRole;
@@ -72,16 +73,20 @@ function getRole(label: string): AmountRole {
   return ROLE_MATCHERS.find(({ pattern }) => pattern.test(text))?.role ?? 'other';
 }
 
-function normaliseAmounts(text: string): string {
-  return text
-    .replace(/o(?=[.,]\d\d)|(?<=\d[.,][\do]?)o/g, '0')
-    .replace(/(?<=(?:[a-z]{3}:?|[€£$]) \d{1,3}) (?=\d{3},\d\d)/, '.')
-    .replace(WHOLE_AMOUNT_PATTERN, (match) => (/\d ?[.,] ?\d\d/.test(text) ? match : '.00'));
+/** Reads the letter O as zero, regroups "1 234,56", and gives a whole amount two decimals. */
+function normaliseAmounts(lineText: string): string {
+  const text = lineText
+    .replace(/[\do]+[.,][\do]{2}/g, (amount) =>
+      /\d/.test(amount) ? amount.replaceAll('o', '0') : amount,
+    )
+    .replace(/(?<=(?:[a-z]{3}:?|[€£$]) \d{1,3}) (?=\d{3},\d\d)/, '.');
+  return text.search(AMOUNT_PATTERN) < 0 ? text.replace(WHOLE_AMOUNT_END, '.00') : text;
 }
 
 /** Splits a line wherever a new label follows an amount, as in "Cash 20.00 Change 4.80". */
 function parseLine(line: TextLine, precedingLabel: string): AmountLine[] {
   const text = normaliseAmounts(getSearchText(line));
+  if (HYPOTHETICAL_TOTAL.test(text)) return [];
   const amountLines: AmountLine[] = [];
   let labelIndex = 0;
   for (const match of text.matchAll(AMOUNT_PATTERN)) {
@@ -94,7 +99,7 @@ function parseLine(line: TextLine, precedingLabel: string): AmountLine[] {
       role: continued?.role ?? getRole(hasLabel ? label : precedingLabel),
       amounts: [...(continued?.amounts ?? []), amount],
       amount,
-      isNegative: /(?:^|[^-])-[$£€]?$/.test(label),
+      isNegative: /(?:^|[^-])-[$£€]?$/.test(label) || /^-(?: |$)/.test(text.slice(labelIndex)),
       confidenceFactor: getConfidenceFactor(line, match.index),
     });
   }

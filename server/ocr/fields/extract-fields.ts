@@ -24,8 +24,8 @@ const THRESHOLDS = {
   /** Enough evidence to skip further recognition passes. */
   certain: {
     date: { minScore: 3.2, minRatio: 2.5 },
-    total: { minScore: 7, minRatio: 1.8 },
-    minVendorScore: 3,
+    total: { minScore: 5.5, minRatio: 1.8 },
+    minVendorScore: 2.6,
   },
 } satisfies Record<string, Thresholds>;
 
