@@ -5,7 +5,7 @@ import { SMTPServer, type SMTPServerOptions } from 'smtp-server';
 
 import { LOOPBACK_HOST } from '../ports';
 
-import type { AddressInfo } from 'node:net';
+import type { AddressInfo, Socket } from 'node:net';
 
 export interface ReceivedEmail extends ParsedMail {
   /** The addresses of the SMTP envelope. */
@@ -16,6 +16,8 @@ export interface SmtpSink {
   /** The server's SMTP_URL and MAIL_FROM. */
   environment: Record<string, string>;
   emails: ReceivedEmail[];
+  /** Ends every open connection without a reply, as a network failure does. */
+  dropConnections(): void;
   close(): Promise<void>;
 }
 
@@ -43,6 +45,8 @@ export async function startSmtpSink(port = 0, options: SMTPServerOptions = {}): 
   });
   server.on('error', (error) => console.error(`SMTP sink: ${error.message}`));
   const listener = server.listen(port, LOOPBACK_HOST);
+  const sockets: Socket[] = [];
+  listener.on('connection', (socket) => sockets.push(socket));
   await once(listener, 'listening');
 
   return {
@@ -51,6 +55,7 @@ export async function startSmtpSink(port = 0, options: SMTPServerOptions = {}): 
       MAIL_FROM: 'documents@billwren.test',
     },
     emails,
+    dropConnections: () => sockets.forEach((socket) => socket.destroy()),
     close: () => new Promise((resolve) => server.close(resolve)),
   };
 }

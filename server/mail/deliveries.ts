@@ -1,3 +1,5 @@
+import { hash } from 'node:crypto';
+
 import { and, eq, gt, lt, type SQL } from 'drizzle-orm';
 
 import { SMTP_TIMEOUT_MS, type SmtpFailure } from './smtp';
@@ -8,9 +10,14 @@ import { HttpError } from '../http/errors';
 import type { Session } from '../auth/sessions';
 import type { ServerContext } from '../context';
 import type { Database } from '../database/connection';
+import type { EmailRequest } from '@/protocol/email';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 const RETENTION_MS = 30 * DAY_MS;
+
+export function getDeliveryId({ idempotencyKey, to }: EmailRequest): string {
+  return hash('sha256', `${idempotencyKey} ${to.toLowerCase()}`);
+}
 
 function matchesDelivery({ accountId }: Session, id: string): SQL | undefined {
   return and(eq(deliveries.accountId, accountId), eq(deliveries.id, id));

@@ -1,9 +1,7 @@
-import { hash } from 'node:crypto';
-
 import { toFileStem } from '@/domain/file-name';
 import { documentSchema } from '@/domain/records/document';
 
-import { claimDelivery, completeDelivery } from './deliveries';
+import { claimDelivery, completeDelivery, getDeliveryId } from './deliveries';
 import { HttpError } from '../http/errors';
 import { getFile } from '../media/files';
 import { findRemoteRecords } from '../sync/record-queries';
@@ -49,7 +47,7 @@ export async function sendDocument(
   request: EmailRequest,
 ): Promise<EmailReply> {
   const email = await buildEmail(context.db, session.accountId, request);
-  const deliveryId = hash('sha256', `${request.idempotencyKey} ${request.to.toLowerCase()}`);
+  const deliveryId = getDeliveryId(request);
   if (!(await claimDelivery(context, session, deliveryId))) return { wasAlreadySent: true };
 
   const failure = await mailer.sendEmail(email);

@@ -35,6 +35,11 @@ export const SMTP_TIMEOUT_MS = 60_000;
 const CONNECTION_TIMEOUT_MS = 15_000;
 const MAX_SENDER_NAME_LENGTH = 64;
 
+/** Makes one line, in which no `=?` starts an encoded word that a mail client would decode. */
+function toHeaderText(text: string): string {
+  return text.replace(/[\s\p{Cc}]+/gu, ' ').replaceAll('=?', '= ?');
+}
+
 function classifyError(error: SmtpError, isMessageWritten: boolean): SmtpFailure['code'] {
   if (error.responseCode === undefined)
     return isMessageWritten ? 'email_unconfirmed' : 'email_failed';
@@ -55,16 +60,14 @@ export function createMailer({ SMTP_URL, MAIL_FROM }: ServerConfig): Mailer | nu
 
   return {
     async sendEmail({ senderName, replyTo, to, subject, text, fileName, pdf }) {
-      const name = [...senderName.replace(/[\s\p{Cc}]+/gu, ' ')]
-        .slice(0, MAX_SENDER_NAME_LENGTH)
-        .join('');
+      const name = [...toHeaderText(senderName)].slice(0, MAX_SENDER_NAME_LENGTH).join('');
       const content = Readable.from(pdf);
       try {
         await transport.sendMail({
           from: { name: `${name} via Billwren`, address: MAIL_FROM },
           replyTo: { name, address: replyTo },
           to: { name: '', address: to },
-          subject,
+          subject: toHeaderText(subject),
           text,
           attachments: [{ filename: fileName, contentType: 'application/pdf', content }],
           signal: AbortSignal.timeout(SMTP_TIMEOUT_MS),

@@ -1,12 +1,15 @@
 import { randomUUID } from 'node:crypto';
 
+import { emailRequestSchema } from '@/protocol/email';
 import { SETTINGS_ENTITIES } from '@/protocol/sync';
 import { ApiError } from '@/services/api/api-error';
 
 import { createMemoryAccount } from './memory-account';
+import { getFixedRate } from '../../dev/server/fixed-rates';
 import { assertCurrentEpoch } from '../../server/account/accounts';
 import { assertCanJoinAccount } from '../../server/auth/sign-in';
 import { HttpError } from '../../server/http/errors';
+import { getDeliveryId } from '../../server/mail/deliveries';
 import { assertValidFile } from '../../server/media/files';
 
 const ID_TOKEN_PREFIX = 'valid-token-for:';
@@ -19,6 +22,7 @@ export function createMemoryBackend() {
   const conditions = { delayMs: 0, errorCode: null };
   const accounts = new Map();
   const sessions = new Map();
+  const emails = [];
 
   function signIn(request) {
     const { idToken, installationId } = request;
@@ -68,6 +72,21 @@ export function createMemoryBackend() {
       accounts.set(email, createMemoryAccount(account.id, account.epoch + 1));
     },
     recogniseReceipt: () => ({ date: null, total: null, vendor: null }),
+    getExchangeRate: (_caller, pair) => getFixedRate(pair),
+    isEmailAvailable: () => true,
+    sendEmail({ account }, input) {
+      const { data: request } = emailRequestSchema.safeParse(input);
+      if (!request) throw new ApiError('invalid_request');
+      const isFinalised = account
+        .listRecords()
+        .some(({ recordId, data }) => recordId === request.documentId && data?.snapshot);
+      if (!isFinalised || !account.files.has(request.fileId)) throw new ApiError('not_found');
+
+      const deliveryId = `${account.id} ${getDeliveryId(request)}`;
+      const wasAlreadySent = emails.some((email) => email.deliveryId === deliveryId);
+      if (!wasAlreadySent) emails.push({ ...request, deliveryId, recipients: [request.to] });
+      return { wasAlreadySent };
+    },
   };
 
   function createApiClient(tokenStore) {
@@ -108,5 +127,5 @@ export function createMemoryBackend() {
   }
 
   const idTokenIssuer = { issueIdToken: async (email) => ID_TOKEN_PREFIX + email };
-  return { conditions, idTokenIssuer, createApiClient };
+  return { conditions, emails, idTokenIssuer, createApiClient };
 }
