@@ -83,11 +83,13 @@ export function createAppDriver(page: Page) {
         appState === 'active' ? 'visible' : 'hidden',
       ),
 
-    /** Switches the network off or on. Printing stays available, as it does on a phone. */
+    /** Switches the network off or on. Assets and printing stay available, as on a phone. */
     async setOffline(isOffline: boolean) {
-      await page.route(`${getDevUrl('printer')}/**`, async (route) =>
-        route.fulfill({ response: await route.fetch() }),
-      );
+      for (const name of ['app', 'printer'] as const) {
+        await page.route(`${getDevUrl(name)}/**`, async (route) =>
+          route.fulfill({ response: await route.fetch() }),
+        );
+      }
       await page.context().setOffline(isOffline);
     },
 
