@@ -1,7 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
-import { MIN_TOUCH_SIZE, spacing } from '@/theme/metrics';
+import { MIN_TOUCH_SIZE } from '@/theme/metrics';
 
+import { HStack } from './flex';
 import { Icon } from './icon';
 import { Text } from './text';
 import { Touchable } from './touchable';
@@ -25,7 +26,7 @@ interface AmountRowProps {
   onPress?(): unknown;
 }
 
-/** A label with its figure. Its accessible name is `${label} ${value}`. */
+/** A label with its figure. Its accessible name starts with `${label} ${value}`. */
 export function AmountRow({
   label,
   value,
@@ -35,42 +36,48 @@ export function AmountRow({
   onPress,
 }: AmountRowProps): ReactNode {
   const variantStyle = VARIANT_STYLES[variant];
-  const accessibilityProps = { 'aria-label': `${label} ${value}`, accessibilityHint: hint };
+  const accessibleName = hint ? `${label} ${value}, ${hint}` : `${label} ${value}`;
   const content = (
     <>
-      <View style={styles.label}>
-        <Text variant={variantStyle.label} color={variantStyle.labelColor}>
+      <HStack gap="sm">
+        <Text variant={variantStyle.label} color={variantStyle.labelColor} style={styles.label}>
           {label}
         </Text>
-        {hint ? (
-          <Text variant="caption" color="muted">
-            {hint}
-          </Text>
-        ) : null}
-      </View>
-      <Text isTabular variant={variantStyle.value} color={color} align="right" style={styles.value}>
-        {value}
-      </Text>
+        <Text
+          isTabular
+          variant={variantStyle.value}
+          color={color}
+          align="right"
+          style={styles.value}
+        >
+          {value}
+        </Text>
+        {onPress && <Icon name="chevron-forward" size={16} color="muted" />}
+      </HStack>
+      {hint ? (
+        <Text variant="caption" color="muted">
+          {hint}
+        </Text>
+      ) : null}
     </>
   );
 
-  if (!onPress)
+  if (!onPress) {
     return (
-      <View accessible role="group" {...accessibilityProps} style={styles.row}>
+      <View accessible role="group" aria-label={accessibleName}>
         {content}
       </View>
     );
+  }
   return (
-    <Touchable {...accessibilityProps} onPress={onPress} style={[styles.row, styles.pressable]}>
+    <Touchable aria-label={accessibleName} onPress={onPress} style={styles.pressable}>
       {content}
-      <Icon name="chevron-forward" size={16} color="muted" />
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  pressable: { minHeight: MIN_TOUCH_SIZE },
+  pressable: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
   label: { flex: 1 },
   value: { maxWidth: '70%' },
 });

@@ -5,6 +5,7 @@ import { useColors } from '@/theme/use-colors';
 
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
+import { useGutter } from './use-gutter';
 
 import type { ChoiceProps, OptionValue } from './option';
 import type { ReactNode } from 'react';
@@ -56,7 +57,10 @@ interface ChipRowProps extends AccessibilityProps {
 }
 
 export function ChipRow({ wraps, ...viewProps }: ChipRowProps): ReactNode {
-  if (wraps) return <View {...viewProps} style={[styles.row, styles.wrappingRow]} />;
+  // In a centred column, a scrolling row would be cut off short of the window's edge.
+  const isCentredColumn = useGutter() > spacing.lg;
+  if (wraps || isCentredColumn)
+    return <View {...viewProps} style={[styles.row, styles.wrappingRow]} />;
   return (
     <ScrollView
       horizontal

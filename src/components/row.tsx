@@ -1,5 +1,5 @@
 import { Children, Fragment, isValidElement, type ReactNode } from 'react';
-import { StyleSheet, View, type AccessibilityProps } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type AccessibilityProps } from 'react-native';
 import { Divider } from 'react-native-paper';
 
 import { spacing } from '@/theme/metrics';
@@ -8,10 +8,12 @@ import { Card } from './card';
 import { Icon, IconTile, type IconName } from './icon';
 import { Section } from './section';
 import { Text } from './text';
-import { Touchable, type TouchableProps } from './touchable';
+import { Touchable } from './touchable';
 import { useAction } from './use-action';
 
 import type { Tone } from '@/theme/colors';
+
+const MIN_WIDTH_FOR_ICON_AND_TRAILING = 350;
 
 export interface RowProps extends AccessibilityProps {
   title: string;
@@ -31,11 +33,6 @@ export interface RowProps extends AccessibilityProps {
   disabledReason?: string | null;
 }
 
-function ActionTouchable({ onPress, ...touchableProps }: TouchableProps): ReactNode {
-  const action = useAction(onPress);
-  return <Touchable {...touchableProps} onPress={action.run} />;
-}
-
 export function Row({
   title,
   subtitle,
@@ -49,13 +46,17 @@ export function Row({
   disabledReason,
   ...accessibilityProps
 }: RowProps): ReactNode {
+  const action = useAction(() => onPress?.());
+  const { width, fontScale } = useWindowDimensions();
+  // On a narrow window or with large text, the title needs the decorative tile's width.
+  const hasRoomForIcon = !trailing || width / fontScale >= MIN_WIDTH_FOR_ICON_AND_TRAILING;
   const isDisabled = Boolean(disabledReason);
   const detail = disabledReason || subtitle;
   const titleColor = tone === 'danger' ? 'danger' : 'text';
   const showsChevron = !isDisabled && (hasChevron ?? (onPress !== undefined && !trailing));
   const content = (
     <>
-      {icon && <IconTile name={icon} tone={isDisabled ? 'neutral' : tone} />}
+      {icon && hasRoomForIcon && <IconTile name={icon} tone={isDisabled ? 'neutral' : tone} />}
       {leading}
       <View style={styles.texts}>
         <Text variant="medium" color={isDisabled ? 'muted' : titleColor} numberOfLines={2}>
@@ -84,14 +85,15 @@ export function Row({
       </View>
     );
   return (
-    <ActionTouchable
+    <Touchable
       {...accessibilityProps}
       disabled={isDisabled}
-      onPress={onPress}
-      style={styles.row}
+      onPress={action.run}
+      aria-busy={action.isPending}
+      style={[styles.row, action.isPending && styles.pending]}
     >
       {content}
-    </ActionTouchable>
+    </Touchable>
   );
 }
 
@@ -129,6 +131,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: 10,
   },
+  pending: { opacity: 0.5 },
   texts: { flex: 1 },
   value: { maxWidth: '45%' },
 });

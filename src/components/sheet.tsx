@@ -90,7 +90,7 @@ const styles = StyleSheet.create({
   sheet: {
     flexShrink: 1,
     width: '100%',
-    maxWidth: MAX_CONTENT_WIDTH,
+    maxWidth: MAX_CONTENT_WIDTH + 2 * spacing.lg,
     borderTopWidth: 1,
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,

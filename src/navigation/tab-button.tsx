@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Badge } from 'react-native-paper';
 
 import { Icon, type IconName } from '@/components/icon';
@@ -35,14 +35,7 @@ export function TabButton({
       onPress={onPress}
       style={styles.tab}
     >
-      <View>
-        <Icon name={icon} size={24} color={color} />
-        {overdueCount > 0 && (
-          <Badge size={18} allowFontScaling={false} style={styles.badge}>
-            {overdueCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : overdueCount}
-          </Badge>
-        )}
-      </View>
+      <Icon name={icon} size={24} color={color} />
       <Text
         variant="label"
         color={color}
@@ -53,6 +46,11 @@ export function TabButton({
       >
         {label}
       </Text>
+      {overdueCount > 0 && (
+        <Badge size={18} allowFontScaling={false} style={styles.badge}>
+          {overdueCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : overdueCount}
+        </Badge>
+      )}
     </Touchable>
   );
 }
@@ -69,8 +67,8 @@ const styles = StyleSheet.create({
   label: { fontSize: 11, lineHeight: 14 },
   badge: {
     position: 'absolute',
-    top: -3,
-    left: 15,
+    top: 5,
+    left: '55%',
     maxWidth: 40,
     fontFamily: fontFamilies.semiBold,
     fontSize: 11,
