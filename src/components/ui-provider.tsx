@@ -5,6 +5,7 @@ import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { LocaleProvider } from '@/providers/locale-provider';
 import { ThemeProvider } from '@/theme/theme-provider';
 import { fontAssets } from '@/theme/typography';
 
@@ -24,7 +25,9 @@ export function UiProvider({ children }: PropsWithChildren): ReactNode {
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       <KeyboardProvider>
         <ThemeProvider>
-          <OverlayHost>{children}</OverlayHost>
+          <LocaleProvider>
+            <OverlayHost>{children}</OverlayHost>
+          </LocaleProvider>
         </ThemeProvider>
       </KeyboardProvider>
     </SafeAreaProvider>

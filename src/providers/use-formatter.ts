@@ -1,8 +1,8 @@
-import { useLocales } from 'expo-localization';
 import { use } from 'react';
 
 import { createFormatter, type Formatter } from '@/domain/formatter';
 
+import { LocaleContext } from './locale-provider';
 import { ProfileContext } from './profile-context';
 
 import type { DecimalMark } from '@/domain/number-input';
@@ -12,12 +12,12 @@ const NO_CURRENCY = 'XXX';
 
 /** Returns a formatter for the device's locale and the home currency. */
 export function useFormatter(): Formatter {
-  const [{ languageTag }] = useLocales();
+  const { languageTag } = use(LocaleContext);
   const currency = use(ProfileContext)?.currency ?? NO_CURRENCY;
   return createFormatter(languageTag, currency);
 }
 
 export function useDecimalMark(): DecimalMark {
-  const [{ decimalSeparator }] = useLocales();
+  const { decimalSeparator } = use(LocaleContext);
   return decimalSeparator === ',' ? ',' : '.';
 }
