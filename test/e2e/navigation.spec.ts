@@ -1,5 +1,6 @@
 import { buildClient, buildFinalisedDocument } from '../support/records';
 import { getButton } from './support/controls';
+import { finaliseInEditor, typeLine } from './support/editor';
 import { expect, test } from './support/fixtures';
 
 function getTitle(page) {
@@ -23,6 +24,20 @@ test('a document opens in the current tab', async ({ app, page }) => {
 
   await expect(getTitle(page)).toContainText(invoice.number);
   await expect(page.getByRole('tab', { selected: true })).toHaveAccessibleName('Clients');
+});
+
+test('Back from a newly finalised invoice returns to the tab that it was started from', async ({
+  app,
+  page,
+}) => {
+  const client = buildClient();
+  await app.open({ path: '/more', records: { client: [client] } });
+  await getButton(page, 'New invoice').click();
+  await getButton(page, client.name).click();
+  await typeLine(page, { Description: 'Shelf', 'Unit price': '100' });
+  await finaliseInEditor(page, 'Finalise only');
+  await getButton(page, 'Back').click();
+  await expect(getTitle(page)).toHaveText('More');
 });
 
 test('a tap on the selected tab returns to its first screen', async ({ app, page }) => {
