@@ -61,3 +61,13 @@ test('moving a line swaps it with its neighbour', () => {
   });
   expect(lines.map((line) => line.id)).toEqual(['b', 'a']);
 });
+
+test('undoing a removal restores the line at its index', () => {
+  const lines = applyActions(
+    addItem('a'),
+    addItem('b', { item: buildCatalogItem() }),
+    { type: 'remove', lineId: 'a' },
+    { type: 'undo_removal' },
+  );
+  expect(lines.map((line) => line.id)).toEqual(['a', 'b']);
+});

@@ -15,6 +15,8 @@ import { useFormatter } from '@/providers/use-formatter';
 import type { ParsedLine } from '../validation/line-values';
 import type { CatalogItem } from '@/domain/records/catalog-item';
 
+const ICON_TILE_WIDTH = 36;
+
 interface CatalogPickerSheetProps {
   parsedLines: ParsedLine[];
   onPick(item: CatalogItem): void;
@@ -33,10 +35,10 @@ export function CatalogPickerSheet({
 
   function renderQuantity(item: CatalogItem): ReactNode {
     const itemLines = parsedLines.filter(({ line }) => line.catalogItemId === item.id);
-    if (itemLines.length === 0) return <IconTile name="add" />;
+    if (itemLines.length === 0) return <IconTile name="add" size={ICON_TILE_WIDTH} />;
     const quantityE4 = sumBy(itemLines, ({ line }) => line.quantityE4);
     return (
-      <VStack>
+      <VStack align="center" style={{ minWidth: ICON_TILE_WIDTH }}>
         <StatusPill tone="success" label={`${formatNumber(quantityE4, QUANTITY_SCALE)}×`} />
       </VStack>
     );

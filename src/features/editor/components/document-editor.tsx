@@ -53,7 +53,7 @@ export function DocumentEditor({ data }: { data: EditorData }): ReactNode {
   const draftForm = useDraftForm(draft);
   const { form, header, lines, input } = draftForm;
   const client = useClient(header.clientId);
-  const autosave = useAutosave(input, data.isStored);
+  const autosave = useAutosave(input);
   const { linesRefusal, checkDraft } = useFinalisationCheck(draftForm);
   const [isConfirming, setIsConfirming] = useState(false);
   const { allowRemoval } = useDiscardGuard(
@@ -80,7 +80,7 @@ export function DocumentEditor({ data }: { data: EditorData }): ReactNode {
 
   const typeName = DOCUMENT_TYPE_LABELS[header.type].toLowerCase();
   const { hasPrices, currency, homeCurrency } = lines.settings;
-  const isSaved = autosave.isStored && autosave.error === null;
+  const isSaved = autosave.error === null;
 
   return (
     <Screen

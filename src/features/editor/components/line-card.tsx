@@ -1,5 +1,4 @@
 import { Card } from '@/components/card';
-import { showToast } from '@/components/toast';
 import { useColors } from '@/theme/use-colors';
 
 import { LineFields } from './line-fields';
@@ -33,13 +32,6 @@ export function LineCard({
 
   function removeLine(): void {
     dispatch({ type: 'remove', lineId: parsedLine.values.id });
-    if (parsedLine.isBlank) return;
-    showToast('Line removed', {
-      action: {
-        label: 'Undo',
-        onPress: () => dispatch({ type: 'restore', line: parsedLine.values, index }),
-      },
-    });
   }
 
   if (!isExpanded)

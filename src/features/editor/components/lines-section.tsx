@@ -2,15 +2,17 @@ import { useState, type ReactNode } from 'react';
 
 import { Banner } from '@/components/banner';
 import { Button } from '@/components/button';
-import { Chip, ChipRow } from '@/components/chip';
 import { Columns } from '@/components/columns';
+import { HStack } from '@/components/flex';
 import { Section } from '@/components/section';
+import { Text } from '@/components/text';
 import { showToast } from '@/components/toast';
 import { MAX_DOCUMENT_LINES } from '@/domain/limits';
 import { useProfile } from '@/providers/profile-context';
 import { useRuntime } from '@/providers/runtime-context';
 
 import { CatalogPickerSheet } from './catalog-picker-sheet';
+import { ItemChips } from './item-chips';
 import { LineCard } from './line-card';
 import { ScrollTarget } from './scroll-target';
 import { toLineValues } from '../validation/line-values';
@@ -34,7 +36,7 @@ export function LinesSection({
   refusal,
   isRefusalCurrent,
 }: LinesSectionProps): ReactNode {
-  const { parsedLines, expandedLineId, settings, dispatch } = lines;
+  const { parsedLines, expandedLineId, removal, settings, dispatch } = lines;
   const { createId } = useRuntime().cryptography;
   const { defaultVatRateE3 } = useProfile();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
@@ -64,19 +66,7 @@ export function LinesSection({
           <Banner tone="danger" message={refusal.message} />
         </ScrollTarget>
       ) : null}
-      {mostUsedItems.length > 0 && (
-        <ChipRow wraps>
-          {mostUsedItems.map((item) => (
-            <Chip
-              key={item.id}
-              icon="add"
-              label={item.name}
-              aria-label={`Add ${item.name}`}
-              onPress={() => addItem(item)}
-            />
-          ))}
-        </ChipRow>
-      )}
+      <ItemChips items={mostUsedItems} onPick={addItem} />
       {parsedLines.map((parsedLine, index) => (
         <LineCard
           key={parsedLine.values.id}
@@ -89,6 +79,19 @@ export function LinesSection({
           dispatch={dispatch}
         />
       ))}
+      {removal && (
+        <HStack>
+          <Text variant="small" color="muted" numberOfLines={1} style={{ flex: 1 }}>
+            Removed: {removal.line.description}
+          </Text>
+          <Button
+            label="Undo"
+            isCompact
+            variant="text"
+            onPress={() => dispatch({ type: 'undo_removal' })}
+          />
+        </HStack>
+      )}
       <Columns>
         <Button
           label="From catalog"

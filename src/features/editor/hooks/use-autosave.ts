@@ -9,8 +9,6 @@ import type { DraftInput } from '@/domain/documents/drafts';
 const AUTOSAVE_DELAY_MS = 300;
 
 export interface Autosave {
-  /** Whether the draft exists in the database. */
-  isStored: boolean;
   /** Why the latest save failed, or null. */
   error: unknown;
   /** Saves `input` even if it is unchanged. Rejects on failure. */
@@ -22,9 +20,8 @@ export interface Autosave {
 }
 
 /** Saves `input` shortly after each change, when the app leaves the foreground, and on unmount. */
-export function useAutosave(input: DraftInput, isInitiallyStored: boolean): Autosave {
+export function useAutosave(input: DraftInput): Autosave {
   const { store } = useRuntime();
-  const [isStored, setIsStored] = useState(isInitiallyStored);
   const [error, setError] = useState<unknown>(null);
   const savedInputRef = useRef<DraftInput | null>(input);
   const isStoppedRef = useRef(false);
@@ -39,7 +36,6 @@ export function useAutosave(input: DraftInput, isInitiallyStored: boolean): Auto
         throw saveError;
       });
     savedInputRef.current = input;
-    setIsStored(true);
     setError(null);
   }
 
@@ -68,7 +64,6 @@ export function useAutosave(input: DraftInput, isInitiallyStored: boolean): Auto
   }, []);
 
   return {
-    isStored,
     error,
     saveNow,
     saveChanges,

@@ -4,7 +4,12 @@ import { useForm, useWatch, type UseFormReturn } from 'react-hook-form';
 import { useFieldFormat } from '@/components/form/use-zod-form';
 import { hasPrices } from '@/domain/documents/finalisation';
 
-import { reduceLines, type LinesAction, type PriceFormat } from '../state/lines-reducer';
+import {
+  reduceLines,
+  type LinesAction,
+  type LinesState,
+  type PriceFormat,
+} from '../state/lines-reducer';
 import {
   listLineValues,
   parseExchangeRate,
@@ -27,9 +32,8 @@ export type HeaderForm = UseFormReturn<HeaderValues>;
 /** What the header's values determine for every line. */
 export type LineSettings = LineContext & PriceFormat;
 
-export interface LinesControl {
+export interface LinesControl extends Omit<LinesState, 'lines'> {
   parsedLines: ParsedLine[];
-  expandedLineId: string | null;
   settings: LineSettings;
   dispatch: Dispatch<LinesAction>;
 }
@@ -76,7 +80,7 @@ export function useDraftForm(draft: Document): DraftForm {
     control: form.control,
     compute: (values: HeaderValues) => ({ ...values }),
   });
-  const [{ lines, expandedLineId }, dispatch] = useReducer(reduceLines, draft, () => ({
+  const [{ lines, ...linesState }, dispatch] = useReducer(reduceLines, draft, () => ({
     lines: listLineValues(draft, homeFormat),
     expandedLineId: null,
   }));
@@ -94,7 +98,7 @@ export function useDraftForm(draft: Document): DraftForm {
   return {
     form,
     header,
-    lines: { parsedLines, expandedLineId, settings, dispatch },
+    lines: { ...linesState, parsedLines, settings, dispatch },
     input: toDraftInput(draft, { header, parsedLines }, homeFormat),
   };
 }

@@ -11,7 +11,7 @@ import type { Client } from '@/domain/records/client';
 import type { Database } from '@/storage/database';
 
 const CLIENT_CHIP_COUNT = 6;
-const ITEM_CHIP_COUNT = 6;
+const ITEM_CHIP_COUNT = 8;
 
 export interface EditorData {
   /** A finalised document is returned unchanged, and must not be edited. */

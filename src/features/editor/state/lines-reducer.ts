@@ -17,6 +17,8 @@ export interface LinesState {
   lines: LineValues[];
   /** The line whose fields are all shown. */
   expandedLineId: string | null;
+  /** The latest removal, while it can be undone. */
+  removal?: { line: LineValues; index: number };
 }
 
 export type LinesAction =
@@ -28,7 +30,7 @@ export type LinesAction =
   | { type: 'step_quantity'; lineId: string; step: 1 | -1; format: FieldFormat }
   | { type: 'move'; lineId: string; offset: 1 | -1 }
   | { type: 'remove'; lineId: string }
-  | { type: 'restore'; line: LineValues; index: number }
+  | { type: 'undo_removal' }
   | { type: 'convert_prices'; format: PriceFormat }
   | { type: 'expand'; lineId: string | null };
 
@@ -65,6 +67,13 @@ function insertLine(state: LinesState, line: LineValues, index: number): LinesSt
   const lines = state.lines.filter(({ id }) => id !== line.id);
   lines.splice(index, 0, line);
   return { ...state, lines };
+}
+
+function removeLine(state: LinesState, lineId: string): LinesState {
+  const index = state.lines.findIndex(({ id }) => id === lineId);
+  const line = state.lines[index];
+  const removal = line?.description ? { line, index } : undefined;
+  return { ...state, lines: state.lines.filter(({ id }) => id !== lineId), removal };
 }
 
 /** Picking an item again raises the quantity of its line, unless that line has been edited. */
@@ -122,9 +131,11 @@ export function reduceLines(state: LinesState, action: LinesAction): LinesState 
       return line ? insertLine(state, line, Math.max(0, index + action.offset)) : state;
     }
     case 'remove':
-      return { ...state, lines: state.lines.filter(({ id }) => id !== action.lineId) };
-    case 'restore':
-      return insertLine(state, action.line, action.index);
+      return removeLine(state, action.lineId);
+    case 'undo_removal': {
+      const { removal, ...rest } = state;
+      return removal ? insertLine(rest, removal.line, removal.index) : state;
+    }
     case 'convert_prices':
       return { ...state, lines: state.lines.map((line) => convertPrice(line, action.format)) };
     case 'expand':
