@@ -90,14 +90,14 @@ describe('refund', () => {
   });
 
   test.each([
-    ['refund_exceeds_received_amount', { amountMinor: 5_001 }],
-    ['refund_before_payment', { date: '2027-01-06' }],
-    ['cash_balance_negative', { method: 'cash' }],
-  ])('is refused with %s', async (code, entry) => {
+    ['refund_exceeds_received_amount', 'amount', { amountMinor: 5_001 }],
+    ['refund_before_payment', 'date', { date: '2027-01-06' }],
+    ['cash_balance_negative', 'method', { method: 'cash' }],
+  ])('is refused with %s at %s', async (code, field, entry) => {
     const { app, invoice, refundInvoice } = await openInvoice();
     await app.payInvoice(invoice, 5_000);
 
-    await expect(refundInvoice(100, entry)).rejects.toThrow(code);
+    await expect(refundInvoice(100, entry)).rejects.toMatchObject({ code, field });
   });
 });
 

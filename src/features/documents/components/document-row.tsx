@@ -12,7 +12,7 @@ import { spacing } from '@/theme/metrics';
 import { DocumentStatusPill } from './document-status-pill';
 import { openDocument } from '../routes';
 import { describeKeyDate } from '../view/key-date';
-import { getDocumentLabel, STATUS_PILLS } from '../view/labels';
+import { getDocumentLabel, NO_CLIENT_LABEL, STATUS_PILLS } from '../view/labels';
 
 import type { DocumentSummary } from '@/storage/schema/document-summaries';
 import type { ReactNode } from 'react';
@@ -29,7 +29,7 @@ export function DocumentRow({ summary }: { summary: DocumentSummary }): ReactNod
     <Touchable onPress={() => openDocument(summary.id)} style={styles.row}>
       <HStack>
         <Text variant="medium" numberOfLines={1} style={styles.name}>
-          {summary.clientName ?? 'No client yet'}
+          {summary.clientName ?? NO_CLIENT_LABEL}
         </Text>
         {type !== 'delivery_note' && (
           <Text

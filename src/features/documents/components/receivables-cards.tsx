@@ -14,6 +14,9 @@ import { openInvoiceList } from '../routes';
 
 import type { ReactNode } from 'react';
 
+/** The width of a tabular digit in the `title` text variant. */
+const DIGIT_WIDTH = 12;
+
 interface ReceivablesCardProps {
   status: 'unpaid' | 'overdue';
   invoiceCount: number;
@@ -48,10 +51,11 @@ function ReceivablesCard({ status, invoiceCount, amountMinor }: ReceivablesCardP
 }
 
 export function ReceivablesCards(): ReactNode {
+  const { formatMoney } = useFormatter();
   return (
     <QueryView query={useReceivables()}>
       {({ unpaidCount, unpaidMinor, overdueCount, overdueMinor }) => (
-        <Columns>
+        <Columns minWidth={formatMoney(unpaidMinor).length * DIGIT_WIDTH + 2 * spacing.lg}>
           <ReceivablesCard status="unpaid" invoiceCount={unpaidCount} amountMinor={unpaidMinor} />
           <ReceivablesCard
             status="overdue"

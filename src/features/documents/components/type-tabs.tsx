@@ -57,7 +57,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     minHeight: MIN_TOUCH_SIZE,
     justifyContent: 'center',
-    paddingHorizontal: spacing.sm,
+    paddingHorizontal: 6,
     borderBottomWidth: 2,
   },
 });

@@ -1,5 +1,6 @@
 import { and, eq, isNull } from 'drizzle-orm';
 
+import { CashShortfallError } from '@/domain/cash/shortfall';
 import { convertToHomeCurrency } from '@/domain/currency';
 import { negateAmount } from '@/domain/decimal';
 import { RuleError } from '@/domain/errors';
@@ -95,7 +96,10 @@ export async function recordRefund(
     homeAmountMinor: negateAmount(await resolveHomeAmount(tx.db, invoiceId, entry)),
     method: entry.method,
   };
-  return savePayment(tx, content, entry.date);
+  return savePayment(tx, content, entry.date).catch((error: unknown) => {
+    const isCashShortfall = error instanceof CashShortfallError;
+    throw isCashShortfall ? new RuleError(error.code, error.userMessage, 'method') : error;
+  });
 }
 
 /** Settles the whole open amount as a bank fee or a bad debt. */

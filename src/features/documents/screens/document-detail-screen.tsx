@@ -1,9 +1,10 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/button';
-import { Columns } from '@/components/columns';
 import { EmptyState } from '@/components/empty-state';
+import { HStack } from '@/components/flex';
 import { QueryView } from '@/components/query-view';
 import { Screen } from '@/components/screen';
 import { closeScreen } from '@/components/screen-header';
@@ -23,7 +24,7 @@ import { StatusCard } from '../components/status-card';
 import { useCommandHandlers, type SheetRequest } from '../hooks/use-command-handlers';
 import { findDocumentDetail, type DocumentDetail } from '../repositories/document-detail';
 import { getDetailCommands, type CommandName } from '../view/commands';
-import { getDocumentTitle } from '../view/labels';
+import { getDocumentHeading } from '../view/labels';
 
 function DocumentDetailView({ detail }: { detail: DocumentDetail }): ReactNode {
   const { summary } = detail;
@@ -36,22 +37,22 @@ function DocumentDetailView({ detail }: { detail: DocumentDetail }): ReactNode {
 
   return (
     <Screen
-      title={getDocumentTitle(summary)}
-      subtitle={summary.clientName ?? 'No client yet'}
+      {...getDocumentHeading(summary)}
       actions={<CommandMenu commands={offeredCommands} onSelect={runCommand} />}
     >
       <StatusCard summary={summary}>
         {prominent.length > 0 && (
-          <Columns minWidth={155}>
+          <HStack wraps gap="sm">
             {prominent.map(({ name, label }, index) => (
               <Button
                 key={name}
                 label={label}
                 variant={index === 0 ? 'primary' : 'secondary'}
                 onPress={handlers[name]}
+                style={styles.button}
               />
             ))}
-          </Columns>
+          </HStack>
         )}
       </StatusCard>
       <DetailNotices detail={detail} onRefund={handlers.refund} />
@@ -91,3 +92,7 @@ export function DocumentDetailScreen(): ReactNode {
     </QueryView>
   );
 }
+
+const styles = StyleSheet.create({
+  button: { flexGrow: 1, flexShrink: 1 },
+});

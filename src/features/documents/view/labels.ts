@@ -4,6 +4,8 @@ import type { Payment } from '@/domain/records/payment';
 import type { DocumentSummary } from '@/storage/schema/document-summaries';
 import type { Tone } from '@/theme/colors';
 
+export const NO_CLIENT_LABEL = 'No client yet';
+
 export const DOCUMENT_TYPE_LABELS: Record<DocumentType, string> = {
   invoice: 'Invoice',
   estimate: 'Estimate',
@@ -40,6 +42,15 @@ export function getDocumentLabel({ type, reminderLevel }: DocumentSummary): stri
 export function getDocumentTitle(summary: DocumentSummary): string {
   const label = getDocumentLabel(summary);
   return summary.number === null ? `Draft ${label.toLowerCase()}` : `${label} ${summary.number}`;
+}
+
+/** The longer type names leave no room for the number, which then moves to the subtitle. */
+export function getDocumentHeading(summary: DocumentSummary): { title: string; subtitle: string } {
+  const { type, number } = summary;
+  const clientName = summary.clientName ?? NO_CLIENT_LABEL;
+  return number === null || type === 'invoice' || type === 'estimate'
+    ? { title: getDocumentTitle(summary), subtitle: clientName }
+    : { title: getDocumentLabel(summary), subtitle: `${number} · ${clientName}` };
 }
 
 export function getPaymentLabel({ kind, amountMinor }: Payment): string {
