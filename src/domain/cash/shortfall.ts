@@ -9,7 +9,7 @@ export interface CashShortfall {
   shortfallMinor: number;
 }
 
-export interface DatedChange {
+interface DatedChange {
   date: IsoDate;
   changeMinor: number;
 }
@@ -51,10 +51,10 @@ export interface CashbookUpdate {
 }
 
 /**
- * Returns, in date order, the days whose closing balance `update` lowered and left negative.
- * A day that was already negative is not returned unless its balance fell further.
+ * Throws a CashShortfallError if `update` lowered any day's closing balance and left it negative.
+ * A day that was already negative passes, unless its balance fell further.
  */
-export function findWorsenedShortfalls(update: CashbookUpdate): CashShortfall[] {
+export function assertNoWorsenedShortfall(update: CashbookUpdate): void {
   const deltaByDate = sumByDate(update.deltas);
   const totalByDate = sumByDate(update.dayTotals);
   const dates = [...new Set([...deltaByDate.keys(), ...totalByDate.keys()])].sort();
@@ -69,5 +69,9 @@ export function findWorsenedShortfalls(update: CashbookUpdate): CashShortfall[] 
       shortfalls.push({ date, shortfallMinor: -balanceMinor });
     }
   }
-  return shortfalls;
+
+  const [firstShortfall] = shortfalls;
+  if (firstShortfall === undefined) return;
+  const requiredMinor = Math.max(...shortfalls.map(({ shortfallMinor }) => shortfallMinor));
+  throw new CashShortfallError(firstShortfall, requiredMinor);
 }

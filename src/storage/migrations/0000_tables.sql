@@ -21,7 +21,6 @@ CREATE TABLE `expenses` (
 );
 --> statement-breakpoint
 CREATE INDEX `expenses_by_date` ON `expenses` (`date`,`created_at`,`id`,`net_minor`,`vat_minor`);--> statement-breakpoint
-CREATE INDEX `expenses_by_receipt` ON `expenses` (`receipt_file_id`);--> statement-breakpoint
 CREATE TABLE `home_office_days` (
 	`id` text PRIMARY KEY NOT NULL
 );
@@ -97,9 +96,11 @@ CREATE TABLE `profiles` (
 --> statement-breakpoint
 CREATE TABLE `cash_days` (
 	`date` text PRIMARY KEY NOT NULL,
-	`change_minor` integer NOT NULL
+	`change_minor` integer NOT NULL,
+	`balance_minor` integer NOT NULL
 );
 --> statement-breakpoint
+CREATE INDEX `cash_days_negative` ON `cash_days` (`date`) WHERE balance_minor < 0;--> statement-breakpoint
 CREATE TABLE `cash_movements` (
 	`source_entity` text NOT NULL,
 	`source_id` text NOT NULL,

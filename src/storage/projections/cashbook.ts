@@ -1,4 +1,4 @@
-import { and, eq, gte, lt, sql } from 'drizzle-orm';
+import { and, desc, eq, gte, lt, sql } from 'drizzle-orm';
 
 import {
   getCashEntryMovement,
@@ -6,11 +6,7 @@ import {
   getPaymentMovement,
   type CashMovement,
 } from '@/domain/cash/movements';
-import {
-  CashShortfallError,
-  findWorsenedShortfalls,
-  type DatedChange,
-} from '@/domain/cash/shortfall';
+import { assertNoWorsenedShortfall } from '@/domain/cash/shortfall';
 
 import { cashDays, cashMovements } from '../schema/cashbook';
 import { insertRows, isAnyOf } from '../sql-helpers';
@@ -61,13 +57,27 @@ async function deleteMovements(db: Database, movements: readonly CashMovement[])
     );
 }
 
-async function recalculateDays(db: Database, dates: Set<IsoDate>): Promise<void> {
+/** Returns the cash balance before the first movement of `date`. */
+export async function getOpeningCashBalance(db: Database, date: IsoDate): Promise<number> {
+  const previousDay = await db
+    .select()
+    .from(cashDays)
+    .where(lt(cashDays.date, date))
+    .orderBy(desc(cashDays.date))
+    .limit(1)
+    .get();
+  return previousDay?.balanceMinor ?? 0;
+}
+
+/** Leaves `balanceMinor` at 0, for `recalculateBalances` to set. */
+async function recalculateDayTotals(db: Database, dates: readonly IsoDate[]): Promise<void> {
   await db.delete(cashDays).where(isAnyOf(cashDays.date, dates));
   await db.insert(cashDays).select(
     db
       .select({
         date: cashMovements.date,
         changeMinor: sql<number>`sum(${cashMovements.changeMinor})`.as('change_minor'),
+        balanceMinor: sql<number>`0`.as('balance_minor'),
       })
       .from(cashMovements)
       .where(isAnyOf(cashMovements.date, dates))
@@ -75,29 +85,22 @@ async function recalculateDays(db: Database, dates: Set<IsoDate>): Promise<void>
   );
 }
 
-/** Returns the cash balance before the first movement of `date`. */
-export async function getOpeningCashBalance(db: Database, date: IsoDate): Promise<number> {
-  const row = await db
-    .select({ balanceMinor: sql<number | null>`sum(${cashDays.changeMinor})` })
+async function recalculateBalances(
+  db: Database,
+  startDate: IsoDate,
+  openingBalanceMinor: number,
+): Promise<void> {
+  const runningTotal = sql<number>`sum(${cashDays.changeMinor}) over (order by ${cashDays.date})`;
+  const totals = db
+    .select({ date: cashDays.date, totalMinor: runningTotal.as('total_minor') })
     .from(cashDays)
-    .where(lt(cashDays.date, date))
-    .get();
-  return row?.balanceMinor ?? 0;
-}
-
-async function assertBalanceNotWorsened(db: Database, deltas: DatedChange[]): Promise<void> {
-  const [startDate] = deltas.map(({ date }) => date).sort();
-  if (startDate === undefined || deltas.every(({ changeMinor }) => changeMinor > 0)) return;
-
-  const shortfalls = findWorsenedShortfalls({
-    deltas,
-    openingBalanceMinor: await getOpeningCashBalance(db, startDate),
-    dayTotals: await db.select().from(cashDays).where(gte(cashDays.date, startDate)),
-  });
-  const [firstShortfall] = shortfalls;
-  if (firstShortfall === undefined) return;
-  const requiredMinor = Math.max(...shortfalls.map(({ shortfallMinor }) => shortfallMinor));
-  throw new CashShortfallError(firstShortfall, requiredMinor);
+    .where(gte(cashDays.date, startDate))
+    .as('totals');
+  await db
+    .update(cashDays)
+    .set({ balanceMinor: sql`${openingBalanceMinor} + ${totals.totalMinor}` })
+    .from(totals)
+    .where(eq(cashDays.date, totals.date));
 }
 
 /**
@@ -110,10 +113,18 @@ export async function projectCashbook(db: Database, batch: ChangeBatch): Promise
     ...added,
     ...removed.map(({ date, changeMinor }) => ({ date, changeMinor: -changeMinor })),
   ];
-  if (deltas.length === 0) return;
+  const dates = [...new Set(deltas.map(({ date }) => date))].sort();
+  const [startDate] = dates;
+  if (startDate === undefined) return;
 
   await deleteMovements(db, removed);
   await insertRows(db, cashMovements, added);
-  await recalculateDays(db, new Set(deltas.map(({ date }) => date)));
-  if (batch.origin === 'local') await assertBalanceNotWorsened(db, deltas);
+  await recalculateDayTotals(db, dates);
+  const openingBalanceMinor = await getOpeningCashBalance(db, startDate);
+  await recalculateBalances(db, startDate, openingBalanceMinor);
+
+  if (batch.origin === 'local' && deltas.some(({ changeMinor }) => changeMinor < 0)) {
+    const dayTotals = await db.select().from(cashDays).where(gte(cashDays.date, startDate));
+    assertNoWorsenedShortfall({ deltas, openingBalanceMinor, dayTotals });
+  }
 }

@@ -27,7 +27,6 @@ export const expenses = sqliteTable(
       table.netMinor,
       table.vatMinor,
     ),
-    index('expenses_by_receipt').on(table.receiptFileId),
   ],
 );
 

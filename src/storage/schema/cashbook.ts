@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import type { CashMovement } from '@/domain/cash/movements';
@@ -28,8 +29,17 @@ export const cashMovements = sqliteTable(
   ],
 );
 
-/** The net change of each day that has movements, so that a balance sums days and not rows. */
-export const cashDays = sqliteTable('cash_days', {
-  date: text().primaryKey(),
-  changeMinor: integer().notNull(),
-});
+/** The net change and closing balance of each day that has movements. */
+export const cashDays = sqliteTable(
+  'cash_days',
+  {
+    date: text().primaryKey(),
+    changeMinor: integer().notNull(),
+    balanceMinor: integer().notNull(),
+  },
+  (table) => [
+    index('cash_days_negative')
+      .on(table.date)
+      .where(sql`balance_minor < 0`),
+  ],
+);

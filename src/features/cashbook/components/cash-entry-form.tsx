@@ -52,6 +52,11 @@ export function CashEntryForm({ entry }: { entry: Partial<CashEntry> }): ReactNo
     showToast('Cash entry saved');
   }
 
+  /** A refusal is shown at the amount, but another date or direction also makes it obsolete. */
+  function revalidateAmount(): void {
+    if (form.getFieldState('amount').invalid) void form.trigger('amount');
+  }
+
   return (
     <FormScreen
       title={entryId ? 'Edit cash entry' : 'New cash entry'}
@@ -67,12 +72,19 @@ export function CashEntryForm({ entry }: { entry: Partial<CashEntry> }): ReactNo
             }
       }
     >
-      <SegmentedField control={control} name="direction" label="Type" options={DIRECTION_OPTIONS} />
+      <SegmentedField
+        control={control}
+        name="direction"
+        label="Type"
+        options={DIRECTION_OPTIONS}
+        onChange={revalidateAmount}
+      />
       <MoneyField control={control} name="amount" label="Amount" />
       <DateField
         control={control}
         name="date"
         label="Date"
+        onChange={revalidateAmount}
         hint={
           balanceMinor === undefined ? undefined : `Cash on that day: ${formatMoney(balanceMinor)}`
         }

@@ -1,4 +1,4 @@
-import { and, between, eq, lt, sql } from 'drizzle-orm';
+import { and, eq, gte, lte, sql } from 'drizzle-orm';
 
 import { addDaysToDate, type DateRange, type IsoDate } from '@/domain/dates';
 import { selectPage, type Cursor, type Page } from '@/storage/paging';
@@ -38,6 +38,14 @@ function getSortKey(movement: CashMovement): SqlValue[] {
   return [movement.date, movement.direction, movement.createdAt, movement.sourceId];
 }
 
+/** Omits the bound that the cursor has passed, from which SQLite would scan on every page. */
+function matchRange(range: DateRange, { direction, cursor }: CashbookPageOptions): SQL | undefined {
+  const lowerBound = gte(cashMovements.date, range.startDate);
+  const upperBound = lte(cashMovements.date, range.endDate);
+  if (cursor === null) return and(lowerBound, upperBound);
+  return direction === 'asc' ? upperBound : lowerBound;
+}
+
 async function getBalanceBefore(db: Database, movement: CashMovement): Promise<number> {
   const sameDay = await db
     .select({ changeMinor: sql<number | null>`sum(${cashMovements.changeMinor})` })
@@ -72,7 +80,7 @@ export async function listCashbookRows(
     .leftJoin(documents, eq(documents.id, cashMovements.invoiceId));
   const page = await selectPage(query, {
     ...pageOptions,
-    where: range && between(cashMovements.date, range.startDate, range.endDate),
+    where: range && matchRange(range, pageOptions),
     sortColumns: SORT_COLUMNS,
     getSortKey: ({ movement }) => getSortKey(movement),
   });
@@ -96,16 +104,12 @@ export function getCashBalance(db: Database, date: IsoDate): Promise<number> {
 
 /** Returns the first day that closes below 0, which only a sync can cause, or null. */
 export async function findCashShortfall(db: Database): Promise<CashShortfall | null> {
-  const runningTotal = sql<number>`sum(${cashDays.changeMinor}) over (order by ${cashDays.date})`;
-  const balances = db
-    .select({ date: cashDays.date, balanceMinor: runningTotal.as('balance_minor') })
-    .from(cashDays)
-    .as('balances');
+  // The literal 0 lets SQLite use the partial index; a bound parameter would not.
   const day = await db
     .select()
-    .from(balances)
-    .where(lt(balances.balanceMinor, 0))
-    .orderBy(balances.date)
+    .from(cashDays)
+    .where(sql`${cashDays.balanceMinor} < 0`)
+    .orderBy(cashDays.date)
     .limit(1)
     .get();
   return day ? { date: day.date, shortfallMinor: -day.balanceMinor } : null;

@@ -30,8 +30,8 @@ export function CashbookScreen(): ReactNode {
         <Button
           isCompact
           icon="add"
-          label="Add"
-          aria-label="Add cash entry"
+          label="New"
+          aria-label="New cash entry"
           onPress={openNewEntry}
         />
       }

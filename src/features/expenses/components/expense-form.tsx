@@ -1,9 +1,11 @@
 import { useState, type ReactNode } from 'react';
 
-import { ChipField, SegmentedField } from '@/components/form/choice-fields';
+import { Columns } from '@/components/columns';
+import { SegmentedField } from '@/components/form/choice-fields';
 import { DateField } from '@/components/form/date-field';
 import { FormScreen } from '@/components/form/form-screen';
 import { PAYMENT_METHOD_OPTIONS } from '@/components/form/payment-method-options';
+import { SelectField } from '@/components/form/select-field';
 import { TextField } from '@/components/form/text-field';
 import { useFieldFormat, useZodForm } from '@/components/form/use-zod-form';
 import { showToast } from '@/components/toast';
@@ -101,14 +103,21 @@ export function ExpenseForm({
         />
       )}
       <TextField control={control} name="vendor" label="Vendor" kind="name" />
-      <DateField
-        control={control}
-        name="date"
-        label="Date"
-        onChange={() => setIsDatePicked(true)}
-      />
+      <Columns minWidth={150}>
+        <DateField
+          control={control}
+          name="date"
+          label="Date"
+          onChange={() => setIsDatePicked(true)}
+        />
+        <SelectField
+          control={control}
+          name="category"
+          label="Category"
+          options={CATEGORY_OPTIONS}
+        />
+      </Columns>
       <ExpenseAmountFields form={form} isVatReclaimable={canReclaimVat(profile, expense)} />
-      <ChipField control={control} name="category" label="Category" options={CATEGORY_OPTIONS} />
       <SegmentedField
         control={control}
         name="method"

@@ -66,16 +66,18 @@ export function ReceiptField({ value, onChange }: ReceiptFieldProps): ReactNode 
           />
         </Card>
       ) : (
-        <Columns minWidth={160}>
+        <Columns minWidth={136}>
           <Button
+            isCompact
             icon="camera-outline"
             label="Scan receipt"
             variant="secondary"
             onPress={() => setIsScanning(true)}
           />
           <Button
+            isCompact
             icon="images-outline"
-            label="Choose photo"
+            label="From library"
             variant="secondary"
             onPress={pickFromLibrary}
           />

@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 
 import { Button } from '@/components/button';
-import { PAYMENT_METHOD_LABELS } from '@/components/form/payment-method-options';
 import { IconButton } from '@/components/icon-button';
 import { List } from '@/components/list';
 import { Row } from '@/components/row';
@@ -46,13 +45,13 @@ function ExpenseRow({ expense }: { expense: Expense }): ReactNode {
   const details = [
     formatDate(expense.date, { day: 'numeric', month: 'short' }),
     CATEGORY_LABELS[expense.category],
-    PAYMENT_METHOD_LABELS[expense.method],
+    expense.receiptFileId && 'Receipt',
   ];
   return (
     <Row
       icon={CATEGORY_ICONS[expense.category]}
       title={expense.vendor}
-      subtitle={details.join(' · ')}
+      subtitle={details.filter(Boolean).join(' · ')}
       trailing={<ExpenseTotal amounts={expense} />}
       onPress={() => router.navigate(`/edit-expense?expenseId=${expense.id}`)}
     />
@@ -77,8 +76,8 @@ export function ExpensesScreen(): ReactNode {
           <Button
             isCompact
             icon="add"
-            label="Add"
-            aria-label="Add expense"
+            label="New"
+            aria-label="New expense"
             onPress={() => router.navigate('/edit-expense')}
           />
         </>

@@ -36,7 +36,11 @@ export function createExpenseFormSchema(format: FieldFormat) {
       path: ['vat'],
       error: 'VAT can’t be more than the total.',
     });
-  const netSchema = baseSchema.extend({ typedAmount: z.literal('net'), net: amountField });
+  const netSchema = baseSchema.extend({
+    typedAmount: z.literal('net'),
+    net: amountField,
+    total: createOptionalField(amountField),
+  });
 
   return z.discriminatedUnion('typedAmount', [totalSchema, netSchema]).transform((values) => ({
     vendor: values.vendor,

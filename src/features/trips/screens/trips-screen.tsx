@@ -30,8 +30,8 @@ function TripRow({ trip }: { trip: Trip }): ReactNode {
   const formatter = useFormatter();
   return (
     <Row
-      title={`${trip.start} → ${trip.destination}`}
-      subtitle={[trip.purpose, trip.vehicle].filter(Boolean).join(' · ')}
+      title={trip.destination}
+      subtitle={[`From ${trip.start}`, trip.purpose, trip.vehicle].filter(Boolean).join(' · ')}
       trailing={
         <RowAmount
           value={formatDistance(trip.distanceE3, trip.distanceUnit, formatter)}
@@ -60,7 +60,7 @@ export function TripsScreen(): ReactNode {
       title="Trips"
       isScrollable={false}
       actions={
-        <Button isCompact icon="add" label="Add" aria-label="Add trip" onPress={openNewTrip} />
+        <Button isCompact icon="add" label="New" aria-label="New trip" onPress={openNewTrip} />
       }
       toolbar={
         <PeriodStepper
