@@ -1,0 +1,60 @@
+import { jest } from '@jest/globals';
+import { act, configure, render } from '@testing-library/react-native';
+import { getMockContext } from 'expo-router/testing-library';
+import { Profiler } from 'react';
+
+import { Root } from '@/root';
+import { createLifecycle } from '@/services/lifecycle';
+import { start } from '@/start';
+
+import './keychain';
+import '../../../index';
+import { createTestClock, openSqlite } from '../../support/store';
+
+// These two need Metro: one for require.context, the other for its WOFF2 assets.
+jest.mock('@/start', () => ({ start: jest.fn() }));
+jest.mock('@/services/device/print-fonts', () => ({ printFonts: { loadFont: async () => '' } }));
+configure({ asyncUtilTimeout: 20_000 });
+
+const IDLE_INTERVAL_MS = 20;
+const [productionServices] = start.mock.lastCall;
+
+export const routeContext = getMockContext('src/app');
+
+/**
+ * Opens the services of the production entry, on an in-memory copy of `databaseBytes`. The SQLCipher
+ * binding of these tests cannot return joined columns that have equal names.
+ */
+export async function openLifecycle(databaseBytes, overrides = {}) {
+  const { driver } = await openSqlite(databaseBytes);
+  const databaseFile = { ...productionServices.databaseFile, openConnection: async () => driver };
+  const services = {
+    ...productionServices,
+    clock: createTestClock(),
+    databaseFile,
+    // Printing stays pending, so that no file is written after a test has ended.
+    printer: { renderPdf: () => new Promise(() => {}) },
+    ...overrides,
+  };
+  const lifecycle = createLifecycle(services, () => {});
+  await lifecycle.openRuntime();
+  return lifecycle;
+}
+
+/** Resolves once an interval passes in which React commits nothing. */
+async function waitUntilIdle(onCommit) {
+  do {
+    onCommit.mockClear();
+    await act(() => new Promise((resolve) => setTimeout(resolve, IDLE_INTERVAL_MS)));
+  } while (onCommit.mock.calls.length > 0);
+}
+
+export async function renderApp(lifecycle, location = '/') {
+  const onCommit = jest.fn();
+  render(
+    <Profiler id="app" onRender={onCommit}>
+      <Root lifecycle={lifecycle} context={routeContext} location={location} />
+    </Profiler>,
+  );
+  await waitUntilIdle(onCommit);
+}
