@@ -89,7 +89,7 @@ export function StepScreen<Values extends FieldValues, Output>({
         </View>
       }
       footer={
-        <View style={{ pointerEvents: acceptsTaps ? 'auto' : 'box-only' }}>
+        <View style={!acceptsTaps && styles.inert}>
           <Button label={isLastStep ? 'Finish' : 'Continue'} onPress={submitForm} />
         </View>
       }
@@ -107,6 +107,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
   backButton: { position: 'absolute', left: -spacing.md },
+  inert: { pointerEvents: 'none' },
   dot: { width: 8, height: 8, borderRadius: radius.pill },
   currentDot: { width: 24 },
   heading: { paddingBottom: spacing.sm },
