@@ -22,7 +22,7 @@ export interface RowProps extends AccessibilityProps {
   /** Colours the icon tile. `danger` colours the title too. */
   tone?: Tone;
   leading?: ReactNode;
-  /** Muted text at the end of the row. */
+  /** Muted text at the end of the title's line, or under it where both do not fit. */
   value?: string;
   trailing?: ReactNode;
   /** Runs through `useAction`. */
@@ -59,20 +59,27 @@ export function Row({
       {icon && hasRoomForIcon && <IconTile name={icon} tone={isDisabled ? 'neutral' : tone} />}
       {leading}
       <View style={styles.texts}>
-        <Text variant="medium" color={isDisabled ? 'muted' : titleColor} numberOfLines={2}>
-          {title}
-        </Text>
+        <View style={styles.titleLine}>
+          <Text
+            variant="medium"
+            color={isDisabled ? 'muted' : titleColor}
+            numberOfLines={2}
+            style={styles.lineText}
+          >
+            {title}
+          </Text>
+          {value ? (
+            <Text variant="small" color="muted" numberOfLines={2} style={styles.lineText}>
+              {value}
+            </Text>
+          ) : null}
+        </View>
         {detail ? (
           <Text variant="small" color="muted" numberOfLines={4}>
             {detail}
           </Text>
         ) : null}
       </View>
-      {value ? (
-        <Text variant="small" color="muted" align="right" numberOfLines={2} style={styles.value}>
-          {value}
-        </Text>
-      ) : null}
       {trailing}
       {showsChevron && <Icon name="chevron-forward" size={16} color="muted" />}
     </>
@@ -133,5 +140,12 @@ const styles = StyleSheet.create({
   },
   pending: { opacity: 0.5 },
   texts: { flex: 1 },
-  value: { maxWidth: '45%' },
+  titleLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
+  lineText: { flexShrink: 1 },
 });
