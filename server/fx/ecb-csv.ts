@@ -9,12 +9,20 @@ import { currencySchema } from '@/domain/records/fields';
 
 import type { ReferenceRate } from './tables';
 
+interface Columns {
+  dateIndex: number;
+  currencies: { currency: string; index: number }[];
+  /** Excludes the unnamed column after the ECB's trailing delimiter. */
+  count: number;
+}
+
 interface Row {
   lineNumber: number;
   cells: string[];
 }
 
-const HEADER_PATTERN = /^[\ufeff "]*date[ "]*([,;\t|])[ "]*[a-z]{3}\b/im;
+/** The first line with a cell named Date. The group is the delimiter next to that cell. */
+const HEADER_PATTERN = /^[\ufeff "]*date[ "]*([,;\t|])|^.*([,;\t|])[ "]*date[ "]*(?:\2|$)/im;
 /** The ECB's two formats, then the unambiguous ones that spreadsheets save them in. */
 const DATE_FORMATS = [
   'yyyy-MM-dd',
@@ -32,14 +40,14 @@ function throwLineError(row: Row, message: string): never {
   throw new Error(`Line ${row.lineNumber}: ${message}`);
 }
 
-/** Returns the header and the rows below it. The header's first delimiter applies to all. */
+/** Returns the header and the rows below it. */
 function readRows(text: string): Row[] {
   const header = HEADER_PATTERN.exec(text);
   if (!header) return [];
   // Blanking the text above the header, rather than cutting it, preserves the line numbers.
   const csv = text.slice(0, header.index).replace(/./g, '') + text.slice(header.index);
   const records = parse(csv, {
-    delimiter: header[1],
+    delimiter: header[1] ?? header[2],
     record_delimiter: ['\r\n', '\n', '\r'],
     bom: true,
     trim: true,
@@ -47,23 +55,26 @@ function readRows(text: string): Row[] {
     relax_column_count: true,
     skip_records_with_empty_values: true,
   }) as unknown as { record: string[]; info: Info }[];
-  return records.map(({ record, info }) => ({ lineNumber: info.lines, cells: record }));
+  return records.map(({ record, info }) => ({
+    lineNumber: info.lines,
+    cells: record.map((cell) => cell.replace(/\s+/g, ' ').trim()),
+  }));
 }
 
-function parseCurrencies(header: Row): string[] {
-  const names = header.cells.slice(1, header.cells.findLastIndex(Boolean) + 1);
-  const currencies = names.map((name) => name.toUpperCase());
-  for (const [index, currency] of currencies.entries()) {
-    if (!currencySchema.safeParse(currency).success) {
-      throwLineError(header, `"${currency}" is not a three-letter currency code`);
-    }
-    if (currencies.indexOf(currency) < index) throwLineError(header, `${currency} occurs twice`);
+/** Finds the columns by name. One that is neither the date nor a currency code is ignored. */
+function parseHeader(header: Row): Columns {
+  const names = header.cells.map((name) => name.toUpperCase());
+  const currencies = names
+    .map((currency, index) => ({ currency, index }))
+    .filter(({ currency }) => currencySchema.safeParse(currency).success);
+  for (const { currency, index } of currencies) {
+    if (names.indexOf(currency) < index) throwLineError(header, `${currency} occurs twice`);
   }
-  return currencies;
+  return { dateIndex: names.indexOf('DATE'), currencies, count: names.findLastIndex(Boolean) + 1 };
 }
 
-function parseDate(row: Row, latestDate: IsoDate): IsoDate {
-  const [text = ''] = row.cells;
+function parseDate(row: Row, { dateIndex }: Columns, latestDate: IsoDate): IsoDate {
+  const text = row.cells[dateIndex] ?? '';
   for (const format of DATE_FORMATS) {
     const instant = parseDateText(
       text.replace(/[ T]00:00(:00)?$/, ''),
@@ -80,18 +91,17 @@ function parseDate(row: Row, latestDate: IsoDate): IsoDate {
 
 function parseRow(
   row: Row,
-  currencies: string[],
+  columns: Columns,
   decimalMark: DecimalMark,
   latestDate: IsoDate,
 ): ReferenceRate[] {
-  const date = parseDate(row, latestDate);
-  const values = row.cells.slice(1);
-  if (values.length < currencies.length || values.slice(currencies.length).some(Boolean)) {
-    const valueCount = values.findLastIndex(Boolean) + 1;
-    throwLineError(row, `expected ${currencies.length} rates, found ${valueCount}`);
+  if (row.cells.length < columns.count || row.cells.slice(columns.count).some(Boolean)) {
+    const valueCount = row.cells.findLastIndex(Boolean) + 1;
+    throwLineError(row, `expected ${columns.count} values, found ${valueCount}`);
   }
-  return currencies.flatMap((currency, index) => {
-    const text = values[index] ?? '';
+  const date = parseDate(row, columns, latestDate);
+  return columns.currencies.flatMap(({ currency, index }) => {
+    const text = row.cells[index] ?? '';
     if (MISSING_RATE_PATTERN.test(text)) return [];
     const result = parseNumberInput(text, { scale: EXCHANGE_RATE_SCALE, decimalMark });
     if (!result.ok || result.value.lte(0)) {
@@ -106,7 +116,7 @@ function parseRow(
 export function parseEcbCsv(text: string, latestDate: IsoDate): ReferenceRate[] {
   const [header, ...rows] = readRows(text);
   if (!header) throw new Error('Expected UTF-8 CSV text with a header such as "Date,USD,JPY"');
-  const currencies = parseCurrencies(header);
+  const columns = parseHeader(header);
   // A comma before exactly three digits could also be a group separator.
   const hasDecimalComma = rows.some(({ cells }) =>
     cells.some((cell) => /,(?!\d{3}$)\d+$/.test(cell)),
@@ -114,7 +124,7 @@ export function parseEcbCsv(text: string, latestDate: IsoDate): ReferenceRate[] 
 
   const ratesByKey = new Map<string, ReferenceRate>();
   for (const row of rows) {
-    for (const rate of parseRow(row, currencies, hasDecimalComma ? ',' : '.', latestDate)) {
+    for (const rate of parseRow(row, columns, hasDecimalComma ? ',' : '.', latestDate)) {
       const key = `${rate.currency} on ${rate.date}`;
       const { unitsPerEuro } = ratesByKey.get(key) ?? rate;
       if (unitsPerEuro !== rate.unitsPerEuro) throwLineError(row, `${key} has two different rates`);

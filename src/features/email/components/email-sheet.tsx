@@ -1,4 +1,5 @@
 import { useRef, useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Banner } from '@/components/banner';
 import { FormSheet } from '@/components/form/form-sheet';
@@ -82,8 +83,13 @@ export function EmailSheet({ documentId, draft, onClose }: EmailSheetProps): Rea
         name="text"
         label="Message"
         multiline
+        style={styles.message}
         hint={replyTo ? `The PDF is attached. Replies go to ${replyTo}.` : 'The PDF is attached.'}
       />
     </FormSheet>
   );
 }
+
+const styles = StyleSheet.create({
+  message: { minHeight: 200 },
+});
