@@ -1,9 +1,11 @@
 import { useEffect, type ReactNode } from 'react';
 import { BackHandler, Keyboard } from 'react-native';
 
+import { AppMark } from '@/components/app-mark';
 import { Button } from '@/components/button';
-import { EmptyState } from '@/components/empty-state';
+import { VStack } from '@/components/flex';
 import { Screen } from '@/components/screen';
+import { Text } from '@/components/text';
 import { useRuntime } from '@/providers/runtime-context';
 
 import { useLockState } from '../hooks/use-lock-state';
@@ -61,11 +63,15 @@ export function LockScreen(): ReactNode {
         </>
       }
     >
-      <EmptyState
-        icon="lock-closed-outline"
-        title="Billwren is locked"
-        message={MESSAGES[fallback]}
-      />
+      <VStack flex={1} align="center" justify="center">
+        <AppMark />
+        <Text role="heading" variant="heading" align="center">
+          Billwren is locked
+        </Text>
+        <Text aria-live="polite" color="muted" align="center">
+          {MESSAGES[fallback]}
+        </Text>
+      </VStack>
     </Screen>
   );
 }
