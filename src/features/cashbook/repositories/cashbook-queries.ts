@@ -1,4 +1,4 @@
-import { and, eq, gte, lte, sql } from 'drizzle-orm';
+import { and, eq, gte, lte, sql, type SQL } from 'drizzle-orm';
 
 import { addDaysToDate, type DateRange, type IsoDate } from '@/domain/dates';
 import { selectPage, type Cursor, type Page } from '@/storage/paging';
