@@ -10,6 +10,7 @@ import { useFormatter } from '@/providers/use-formatter';
 
 import { TaskProgress } from './task-progress';
 import { MISSING_FILES_PATH } from '../csv/archive-tables';
+import { FORMAT_LABELS } from '../repositories/export-plan';
 
 import type { ExportController } from '../hooks/use-export';
 import type { Formatter } from '@/domain/formatter';
@@ -66,7 +67,9 @@ export function ExportResult({ controller }: { controller: ExportController }): 
             key={part.fileName}
             icon={wasShared ? 'checkmark' : 'document-outline'}
             tone={wasShared ? 'success' : 'accent'}
-            title={partCount === 1 ? part.fileName : `Part ${index + 1} of ${partCount}`}
+            title={
+              partCount === 1 ? FORMAT_LABELS[part.format] : `Part ${index + 1} of ${partCount}`
+            }
             subtitle={
               formatFileSize(part.byteLength, formatter) +
               (wasShared ? ' · Tap to share again' : '')

@@ -22,14 +22,14 @@ export interface Attachment {
 }
 
 interface FileMetadata {
+  fileId: string;
   mimeType: string;
   byteLength: number;
 }
 
-export interface LocatedAttachment extends Attachment {
+export interface LocatedAttachment extends Attachment, FileMetadata {
   /** Unique within the export, ignoring case. */
   path: string;
-  byteLength: number;
 }
 
 export interface LocateOptions {
@@ -58,16 +58,27 @@ export function listAttachments({ invoices, payments, costs }: ExportRecords): A
 }
 
 /** Reads, downloads or renders the file. Resolves to null on failure, so the export goes on. */
-export async function loadAttachment(
+async function obtainAttachment(
   runtime: PdfRuntime,
   { kind, id }: Attachment,
-): Promise<FileContent | null> {
+): Promise<(FileContent & { fileId: string }) | null> {
   try {
-    return await (kind === 'pdf' ? ensureDocumentPdf(runtime, id) : runtime.files.loadFile(id));
+    if (kind === 'pdf') return await ensureDocumentPdf(runtime, id);
+    const file = await runtime.files.loadFile(id);
+    return file && { ...file, fileId: id };
   } catch (error) {
     console.warn(`Failed to load ${kind} attachment ${id}`, error);
     return null;
   }
+}
+
+/** Reads a located file, or obtains it again if its content is gone or unreadable. */
+export async function loadAttachment(
+  runtime: PdfRuntime,
+  attachment: LocatedAttachment,
+): Promise<FileContent | null> {
+  const file = await runtime.files.loadFile(attachment.fileId).catch(() => null);
+  return file ?? obtainAttachment(runtime, attachment);
 }
 
 /** Returns the metadata of the files that are on this phone, by attachment id. */
@@ -86,7 +97,9 @@ async function findLocalFiles(
   return new Map(
     ids.flatMap((id) => {
       const row = rowsByFileId.get(getFileId(id));
-      return row ? [[id, row]] : [];
+      return row
+        ? [[id, { fileId: row.id, mimeType: row.mimeType, byteLength: row.byteLength }]]
+        : [];
     }),
   );
 }
@@ -113,9 +126,10 @@ export async function locateAttachments(
   for (const [index, attachment] of absentAttachments.entries()) {
     await checkpoint();
     onProgress(index, absentAttachments.length);
-    const file = await loadAttachment(runtime, attachment);
+    const file = await obtainAttachment(runtime, attachment);
     if (file === null) continue;
-    filesById.set(attachment.id, { mimeType: file.mimeType, byteLength: file.bytes.byteLength });
+    const { fileId, mimeType, bytes } = file;
+    filesById.set(attachment.id, { fileId, mimeType, byteLength: bytes.byteLength });
   }
 
   const located: LocatedAttachment[] = [];
@@ -125,7 +139,7 @@ export async function locateAttachments(
     const file = filesById.get(attachment.id);
     if (file === undefined) continue;
     const path = claimUniquePath(attachment, file.mimeType, usedPaths);
-    located.push({ ...attachment, path, byteLength: file.byteLength });
+    located.push({ ...attachment, ...file, path });
   }
   return { located, missing: attachments.filter(({ id }) => !filesById.has(id)) };
 }

@@ -25,6 +25,8 @@ const MAX_BUSINESS_NAME_LENGTH = 40;
 
 export type ExportFormat = 'zip' | 'csv';
 
+export const FORMAT_LABELS: Record<ExportFormat, string> = { zip: 'ZIP archive', csv: 'CSV file' };
+
 export interface ExportRequest {
   format: ExportFormat;
   range: DateRange;

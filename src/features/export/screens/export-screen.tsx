@@ -15,18 +15,22 @@ import { ExportResult } from '../components/export-result';
 import { RecordSummary } from '../components/record-summary';
 import { TaskProgress } from '../components/task-progress';
 import { useExport } from '../hooks/use-export';
+import { FORMAT_LABELS, type ExportFormat } from '../repositories/export-plan';
 import { countExportRecords } from '../repositories/export-records';
 
-import type { ExportFormat } from '../repositories/export-plan';
 import type { Option } from '@/components/option';
 
 const FORMAT_OPTIONS: Option<ExportFormat>[] = [
   {
     value: 'zip',
-    label: 'ZIP archive',
+    label: FORMAT_LABELS.zip,
     description: 'Spreadsheets, invoice PDFs and receipts, for your accountant',
   },
-  { value: 'csv', label: 'CSV file', description: 'One spreadsheet of all records, by date' },
+  {
+    value: 'csv',
+    label: FORMAT_LABELS.csv,
+    description: 'One spreadsheet of all records, by date',
+  },
 ];
 
 export function ExportScreen(): ReactNode {
