@@ -97,6 +97,18 @@ test('an 80-line description starts on page 1 and loses no line', async () => {
   expect(text.match(/Item-\d+/g)).toEqual(listItemNames(80));
 });
 
+test('the end of a long description stays with the totals', async () => {
+  async function printPages(lineCount) {
+    const description = listItemNames(lineCount).join('\n');
+    return splitPages(await printText({ lines: [buildLine({ description })] }));
+  }
+  const lineCount = (await printPages(150)).slice(0, 2).join('').match(/Item-/g).length - 1;
+
+  const pages = await printPages(lineCount);
+
+  expect(pages[2]).toMatch(new RegExp(`Item-${lineCount}[^]*Subtotal`));
+});
+
 test('the largest amounts and a long unbroken word stay on the page', async () => {
   const line = buildLine({
     description: 'Ж'.repeat(300),

@@ -43,6 +43,9 @@ export const SHARED_CSS = `
   .lines .unit p { width: max-content; max-width: 62pt; }
   td.position, td.unit, .details { color: var(--muted); }
   .details { font-size: 0.92em; }
+  .details p { min-height: 1em; }
+  .line.continued td { padding-bottom: 0; border-bottom: 0; }
+  .line.continuation td { padding-top: 0; }
 
   .summary { display: flex; gap: 28pt; padding-top: 7pt; }
   .summary-row { break-before: avoid; }

@@ -1,6 +1,6 @@
 import { sumBy } from '@/domain/decimal';
 
-import { isLongText } from './markup-helpers';
+import { isLongText, renderTextLines } from './markup-helpers';
 import { html, renderUserText, type Html } from '../page/html';
 
 import type { TableCell, TableView } from '../view/table-view';
@@ -17,28 +17,55 @@ function measureFigureLength({ headings, rows }: TableView): number {
   );
 }
 
-/** Prints the first line as the item's name, and any further lines as its details. */
-function renderDescription(text: string): Html {
-  const [name = '', ...detailLines] = text.split('\n');
-  const details = detailLines.join('\n');
+/** A row of the page. A line of the document takes several if its description is long. */
+interface PrintedRow {
+  /** The description cell holds the first line of the description, which names the item. */
+  cells: TableCell[];
+  details: string[];
+  isStriped: boolean;
+  isContinued: boolean;
+  isContinuation: boolean;
+}
+
+/** Gives each paragraph of a long description its own row, so that pages break between rows. */
+function splitRow(row: TableCell[], index: number): PrintedRow[] {
+  const description = row.find(({ kind }) => kind === 'description')?.text ?? '';
+  const [name = '', ...details] = description.split('\n');
+  const cells = row.map((cell) => (cell.kind === 'description' ? { ...cell, text: name } : cell));
+  const emptyCells = row.map((cell) => ({ ...cell, text: '' }));
+  const contents = isLongText(description)
+    ? [{ cells, details: [] }, ...details.map((text) => ({ cells: emptyCells, details: [text] }))]
+    : [{ cells, details }];
+  return contents.map((content, contentIndex) => ({
+    ...content,
+    isStriped: index % 2 === 1,
+    isContinued: contentIndex < contents.length - 1,
+    isContinuation: contentIndex > 0,
+  }));
+}
+
+function isLongRow({ cells, details }: PrintedRow): boolean {
+  return cells.some(({ text }) => isLongText(text)) || details.some(isLongText);
+}
+
+function renderCell({ kind, text }: TableCell, details: string[]): Html {
+  if (kind !== 'description') return html`<td class="${kind}"><p>${text}</p></td>`;
   return html`<td class="description">
-    <p>${renderUserText(name)}</p>
-    ${details && html`<p class="details">${renderUserText(details)}</p>`}
+    <p>${renderUserText(text)}</p>
+    <div class="details">${renderTextLines(details)}</div>
   </td>`;
 }
 
-function renderCell({ kind, text }: TableCell): Html {
-  if (kind === 'description') return renderDescription(text);
-  return html`<td class="${kind}"><p>${text}</p></td>`;
-}
-
-function isLongRow(cells: TableCell[]): boolean {
-  return cells.some(({ text }) => isLongText(text));
-}
-
-function renderRow(cells: TableCell[], index: number): Html {
-  return html`<tr class="line ${index % 2 === 1 && 'striped'} ${isLongRow(cells) && 'breakable'}">
-    ${cells.map(renderCell)}
+function renderRow(row: PrintedRow): Html {
+  const classNames = [
+    'line',
+    row.isStriped && 'striped',
+    row.isContinued && 'continued',
+    row.isContinuation && 'continuation',
+    isLongRow(row) && 'breakable',
+  ];
+  return html`<tr class="${classNames.filter(Boolean).join(' ')}">
+    ${row.cells.map((cell) => renderCell(cell, row.details))}
   </tr>`;
 }
 
@@ -47,7 +74,8 @@ function renderRow(cells: TableCell[], index: number): Html {
  * because Chromium honours `break-before: avoid` after a table on the table's first page only.
  */
 export function renderTable(table: TableView, summary: Html): Html {
-  const { headings, rows } = table;
+  const { headings } = table;
+  const rows = table.rows.flatMap(splitRow);
   const isDense = measureFigureLength(table) > MAX_FIGURE_LENGTH;
   const renderedRows = rows.map(renderRow);
   return html`<table class="lines ${isDense && 'dense'}">
