@@ -31,13 +31,14 @@ test('a draft opens full screen, marked as a draft', async ({ app, page }) => {
 
 test('the chosen template and accent colour apply to the next document', async ({ app, page }) => {
   const draft = buildDraft();
+  const teal = 'rgb(15, 118, 110)';
+  const getBanner = (title) => getPage(page, title).locator('.headline');
   await app.open({ path: '/settings/templates', records: { document: [draft] } });
 
   await page.getByRole('radio', { name: 'Banner' }).click();
   await page.getByRole('radio', { name: 'Teal' }).click();
-  await expect(page.getByRole('radio', { name: 'Teal' })).toBeChecked();
+  await expect(getBanner('Template preview')).toHaveCSS('background-color', teal);
   await app.relaunch(`/preview/${draft.id}`);
 
-  const banner = getPage(page, 'Document preview').locator('.headline');
-  await expect(banner).toHaveCSS('background-color', 'rgb(15, 118, 110)');
+  await expect(getBanner('Document preview')).toHaveCSS('background-color', teal);
 });

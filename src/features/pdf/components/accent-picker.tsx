@@ -59,7 +59,7 @@ function CustomColorSheet({
 }
 
 export function AccentPicker({ value, onChange }: AccentPickerProps): ReactNode {
-  const borderColor = useColors().border;
+  const borderColor = useColors().switchTrack;
   const [isEditing, setIsEditing] = useState(false);
   return (
     <>
@@ -106,6 +106,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.pill,
-    borderWidth: 1,
+    borderWidth: StyleSheet.hairlineWidth,
   },
 });

@@ -65,13 +65,15 @@ export function TemplatePicker({
                   paperSize={documentStyle.paperSize}
                   label={`${label} thumbnail`}
                 />
+                {isSelected && (
+                  <View style={[styles.checkmark, { backgroundColor: colors.accent }]}>
+                    <Icon name="checkmark" size={16} color="onAccent" />
+                  </View>
+                )}
               </View>
-              <HStack gap="xs" justify="center" wraps>
-                {isSelected && <Icon name="checkmark-circle" size={16} color="accent" />}
-                <Text variant="label" color={isSelected ? 'accent' : 'text'} align="center">
-                  {label}
-                </Text>
-              </HStack>
+              <Text variant="label" color={isSelected ? 'accent' : 'text'} align="center">
+                {label}
+              </Text>
             </Pressable>
           );
         })}
@@ -84,4 +86,14 @@ const styles = StyleSheet.create({
   option: { flex: 1, gap: spacing.sm },
   pressed: { opacity: 0.6 },
   frame: { borderWidth: 2, borderRadius: radius.tile, overflow: 'hidden' },
+  checkmark: {
+    position: 'absolute',
+    right: spacing.xs,
+    bottom: spacing.xs,
+    width: 24,
+    height: 24,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+  },
 });

@@ -3,18 +3,15 @@ import { ErrorState } from '@/components/query-view';
 import { Screen } from '@/components/screen';
 import { Section } from '@/components/section';
 import { SegmentedControl } from '@/components/segmented-control';
-import { useAction } from '@/components/use-action';
-import { useProfile } from '@/providers/profile-context';
-import { useRuntime } from '@/providers/runtime-context';
 
 import { AccentPicker } from '../components/accent-picker';
 import { PageThumbnail } from '../components/page-thumbnail';
 import { TemplatePicker } from '../components/template-picker';
+import { useDocumentStyle } from '../hooks/use-document-style';
 import { useTemplatePreviews } from '../hooks/use-page-preview';
-import { updateDocumentStyle } from '../repositories/document-style';
 
 import type { Option } from '@/components/option';
-import type { DocumentStyle, PaperSize } from '@/domain/records/profile';
+import type { PaperSize } from '@/domain/records/profile';
 import type { ReactNode } from 'react';
 
 const PAPER_OPTIONS: Option<PaperSize>[] = [
@@ -23,12 +20,8 @@ const PAPER_OPTIONS: Option<PaperSize>[] = [
 ];
 
 export function TemplatesScreen(): ReactNode {
-  const { store } = useRuntime();
-  const { documentStyle } = useProfile();
+  const { documentStyle, changeStyle } = useDocumentStyle();
   const { data: previews = [], error, refetch } = useTemplatePreviews();
-  const { run: changeStyle } = useAction((change: Partial<DocumentStyle>) =>
-    store.write((tx) => updateDocumentStyle(tx, change)),
-  );
   return (
     <Screen title="Templates">
       <TemplatePicker
