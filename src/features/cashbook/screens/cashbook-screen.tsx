@@ -29,6 +29,7 @@ export function CashbookScreen(): ReactNode {
       actions={
         <Button
           isCompact
+          variant="secondary"
           icon="add"
           label="New"
           aria-label="New cash entry"

@@ -22,11 +22,12 @@ export function useSaveExpense(): (input: ExpenseInput) => Promise<boolean> {
     input: ExpenseInput,
     { shortfall, requiredMinor }: CashShortfallError,
   ): Promise<boolean> {
+    const laterDaysText = requiredMinor > shortfall.shortfallMinor ? ', and more after that' : '';
     const isAccepted = await confirm({
       title: 'Not enough cash',
       message:
         `Your cash balance would be ${formatMoney(shortfall.shortfallMinor)} short on ` +
-        `${formatDate(shortfall.date)}. If you used your own money, record ` +
+        `${formatDate(shortfall.date)}${laterDaysText}. If you used your own money, record ` +
         `${formatMoney(requiredMinor)} of it as cash in together with this expense.`,
       confirmLabel: 'Add my money and save',
       cancelLabel: 'Keep editing',

@@ -75,6 +75,7 @@ export function ExpensesScreen(): ReactNode {
           />
           <Button
             isCompact
+            variant="secondary"
             icon="add"
             label="New"
             aria-label="New expense"

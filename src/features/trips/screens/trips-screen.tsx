@@ -60,7 +60,14 @@ export function TripsScreen(): ReactNode {
       title="Trips"
       isScrollable={false}
       actions={
-        <Button isCompact icon="add" label="New" aria-label="New trip" onPress={openNewTrip} />
+        <Button
+          isCompact
+          variant="secondary"
+          icon="add"
+          label="New"
+          aria-label="New trip"
+          onPress={openNewTrip}
+        />
       }
       toolbar={
         <PeriodStepper
