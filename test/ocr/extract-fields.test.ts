@@ -135,7 +135,8 @@ describe('vendor', () => {
   test.each([
     ['below a title', 'TAX INVOICE / Harbour Tools / 12 Mill Road', 'Harbour Tools'],
     ['after a greeting', 'Welcome to Harbour Tools / 12 Mill Road', 'Harbour Tools'],
-    ['beside a title', 'Harbour Tools INVOICE / 12 Mill Road', 'Harbour Tools'],
+    ['after a title', 'INVOICE Harbour Tools Ltd / 12 Mill Road', 'Harbour Tools Ltd'],
+    ['before a title', 'Harbour Tools INVOICE / 12 Mill Road', 'Harbour Tools'],
     ['between ornaments', '*** Harbour Tools *** / 12 Mill Road', 'Harbour Tools'],
     ['below a slogan', 'Built to last / Harbour Tools Ltd / 12 Mill Road', 'Harbour Tools Ltd'],
     [

@@ -57,6 +57,18 @@ test('reads a receipt on a grained table', async () => {
   expect(await recogniseImage(photo)).toEqual(GERMAN_RECEIPT_FIELDS);
 });
 
+test('reads the shadowed half of a noisy photo', async () => {
+  const { data, info } = await sharp(receipt)
+    .greyscale()
+    .raw()
+    .toBuffer({ resolveWithObject: true });
+  const pixels = data.map(
+    (level, index) => level * (0.7 - (0.35 * index) / data.length) + ((index ** 2 % 10_007) % 36),
+  );
+  const photo = await sharp(pixels, { raw: info }).jpeg().toBuffer();
+  expect(await recogniseImage(photo)).toEqual(GERMAN_RECEIPT_FIELDS);
+});
+
 test('reads an English receipt in the date order of the user', async () => {
   const image = await drawReceipt(
     'Harbor Tool Supply\n410 Mill Street\n03/04/2025 2:15 PM\nSubtotal   $40.00\nSales tax   $3.30\nTotal   $43.30\nVisa   $43.30',

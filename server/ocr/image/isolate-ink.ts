@@ -6,6 +6,8 @@ const MEDIAN_WINDOW = 13;
 const LEVEL_OFFSET = 16;
 const EDGE_DISTANCE = 4;
 const MIN_EDGE_CONTRAST = 10;
+const NOISE_SAMPLING_STEP = 101;
+const NOISE_FACTOR = 2.5;
 /** Surroundings are darker than this fraction of the brightest paper. */
 const MAX_SURROUNDINGS_BRIGHTNESS = 0.8;
 
@@ -23,28 +25,41 @@ async function computeLocalMedians(image: GreyImage): Promise<GreyImage> {
   return renderGreyImage(createPipeline(thumbnail).median(MEDIAN_WINDOW));
 }
 
-/** Returns white wherever the level changes to the right of a pixel or below it. */
-function detectEdges(image: GreyImage): GreyImage {
+/** Returns white wherever the level changes by more than the sensor noise on bright paper. */
+function detectEdges(image: GreyImage, background: GreyImage, minPaperLevel: number): GreyImage {
   const { pixels, width } = image;
-  const edges = pixels.map((level, index) => {
-    const horizontalContrast = Math.abs(level - (pixels[index + EDGE_DISTANCE] ?? level));
-    const verticalContrast = Math.abs(level - (pixels[index + EDGE_DISTANCE * width] ?? level));
-    return Math.max(horizontalContrast, verticalContrast) >= MIN_EDGE_CONTRAST ? WHITE : 0;
-  });
-  return { ...image, pixels: edges };
+  const contrasts = pixels.map((level, index) =>
+    Math.max(
+      Math.abs(level - (pixels[index + EDGE_DISTANCE] ?? level)),
+      Math.abs(level - (pixels[index + EDGE_DISTANCE * width] ?? level)),
+    ),
+  );
+  const paperContrasts: number[] = [];
+  for (let index = 0; index < contrasts.length; index += NOISE_SAMPLING_STEP) {
+    if ((background.pixels[index] ?? 0) >= minPaperLevel)
+      paperContrasts.push(contrasts[index] ?? 0);
+  }
+  const medianContrast = paperContrasts.sort((a, b) => a - b)[
+    Math.floor(paperContrasts.length / 2)
+  ];
+  const threshold = Math.max(MIN_EDGE_CONTRAST, NOISE_FACTOR * (medianContrast ?? 0));
+  return { ...image, pixels: contrasts.map((contrast) => (contrast >= threshold ? WHITE : 0)) };
 }
 
 /**
  * Returns white for the dark, textured area that reaches the image's border, such as wood grain.
  * Print in a shadow is also dark and textured, but the paper's blank margin encloses it.
  */
-function findSurroundings(brightness: GreyImage, edgeDensity: GreyImage): GreyImage {
+function findSurroundings(
+  brightness: GreyImage,
+  edgeDensity: GreyImage,
+  minPaperLevel: number,
+): GreyImage {
   const { width, height } = brightness;
-  const maxLevel = MAX_SURROUNDINGS_BRIGHTNESS * Math.max(...new Set(brightness.pixels));
   const mask = new Uint8Array(width * height);
   const stack = Array.from({ length: height }, (_, y) => [y * width, (y + 1) * width - 1]).flat();
   for (let index = stack.pop(); index !== undefined; index = stack.pop()) {
-    const isDark = (brightness.pixels[index] ?? WHITE) < maxLevel;
+    const isDark = (brightness.pixels[index] ?? WHITE) < minPaperLevel;
     const isTextured = (edgeDensity.pixels[index] ?? 0) > WHITE / 2;
     if (mask[index] || !isDark || !isTextured) continue;
     mask[index] = WHITE;
@@ -56,9 +71,13 @@ function findSurroundings(brightness: GreyImage, edgeDensity: GreyImage): GreyIm
 /** Whitens the paper and its surroundings. Dividing by the local brightness removes shadows. */
 export async function isolateInk(photo: GreyImage): Promise<GreyImage> {
   const brightness = await computeLocalMedians(photo);
-  const edgeDensity = await computeLocalMedians(detectEdges(photo));
   const background = await resizeImage(brightness, photo);
-  const surroundings = await resizeImage(findSurroundings(brightness, edgeDensity), photo);
+  const minPaperLevel = MAX_SURROUNDINGS_BRIGHTNESS * Math.max(...new Set(brightness.pixels));
+  const edgeDensity = await computeLocalMedians(detectEdges(photo, background, minPaperLevel));
+  const surroundings = await resizeImage(
+    findSurroundings(brightness, edgeDensity, minPaperLevel),
+    photo,
+  );
   const pixels = new Uint8ClampedArray(photo.pixels).map((level, index) => {
     if ((surroundings.pixels[index] ?? 0) > WHITE / 2) return WHITE;
     return (WHITE * (level + LEVEL_OFFSET)) / ((background.pixels[index] ?? WHITE) + LEVEL_OFFSET);
