@@ -17,7 +17,9 @@ export function CatalogScreen(): ReactNode {
     <Screen
       title="Catalog"
       isScrollable={false}
-      actions={<Button label="New item" icon="add" isCompact onPress={openNewItem} />}
+      actions={
+        <Button label="New item" icon="add" isCompact variant="secondary" onPress={openNewItem} />
+      }
       toolbar={<SearchField label="Search the catalog" onChangeText={setSearch} />}
     >
       <CatalogList

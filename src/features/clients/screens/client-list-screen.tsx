@@ -27,7 +27,15 @@ export function ClientListScreen(): ReactNode {
     <Screen
       title="Clients"
       isScrollable={false}
-      actions={<Button label="New client" icon="add" isCompact onPress={openNewClient} />}
+      actions={
+        <Button
+          label="New client"
+          icon="add"
+          isCompact
+          variant="secondary"
+          onPress={openNewClient}
+        />
+      }
       toolbar={
         <>
           <SearchField label="Search clients" onChangeText={setSearch} />
