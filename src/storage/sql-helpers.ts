@@ -16,13 +16,21 @@ export function matchesSearch(column: SQLWrapper, query: string): SQL | undefine
   return and(...splitSearchTerms(query).map((term) => sql`instr(${column}, ${term}) > 0`));
 }
 
-// Keeps a statement on the widest table well under SQLite's limit of 32,766 parameters.
-const ROWS_PER_STATEMENT = 250;
-
-function splitIntoBatches<T>(rows: readonly T[]): T[][] {
-  return Array.from({ length: Math.ceil(rows.length / ROWS_PER_STATEMENT) }, (_, index) =>
-    rows.slice(index * ROWS_PER_STATEMENT, (index + 1) * ROWS_PER_STATEMENT),
+/**
+ * Selects `rows` from one JSON parameter, which is far cheaper to build and bind than a parameter
+ * for each value. An omitted column is null, whatever its default.
+ */
+function selectFromJson(table: SQLiteTable, rows: readonly Record<string, unknown>[]): SQL {
+  const columns = Object.entries(getTableColumns(table));
+  const tuples = rows.map((row) =>
+    columns.map(([key, column]) => {
+      const value = row[key] ?? null;
+      return value === null ? null : column.mapToDriverValue(value);
+    }),
   );
+  const fields = sql.raw(columns.map((_, index) => `value ->> ${index}`).join(', '));
+  // Without a WHERE clause, SQLite would read a following ON CONFLICT as a join condition.
+  return sql`select ${fields} from json_each(${JSON.stringify(tuples)}) where true`;
 }
 
 export async function insertRows<T extends SQLiteTable>(
@@ -30,7 +38,7 @@ export async function insertRows<T extends SQLiteTable>(
   table: T,
   rows: readonly T['$inferInsert'][],
 ): Promise<void> {
-  for (const batch of splitIntoBatches(rows)) await db.insert<SQLiteTable>(table).values(batch);
+  if (rows.length > 0) await db.insert<SQLiteTable>(table).select(selectFromJson(table, rows));
 }
 
 /** Inserts `rows`, overwriting every column of a row that has the same `keyColumns`. */
@@ -40,15 +48,14 @@ export async function upsertRows<T extends SQLiteTable>(
   keyColumns: SQLiteColumn[],
   rows: readonly T['$inferInsert'][],
 ): Promise<void> {
+  if (rows.length === 0) return;
   const set = Object.fromEntries(
     Object.entries<SQLiteColumn>(getTableColumns(table))
       .filter(([, column]) => !keyColumns.includes(column))
       .map(([key]) => [key, sql`excluded.${sql.identifier(toSnakeCase(key))}`]),
   );
-  for (const batch of splitIntoBatches(rows)) {
-    const insert = db.insert<SQLiteTable>(table).values(batch);
-    // A table that has key columns only has nothing to update.
-    if (Object.keys(set).length === 0) await insert.onConflictDoNothing();
-    else await insert.onConflictDoUpdate({ target: keyColumns, set });
-  }
+  const insert = db.insert<SQLiteTable>(table).select(selectFromJson(table, rows));
+  // A table that has key columns only has nothing to update.
+  if (Object.keys(set).length === 0) await insert.onConflictDoNothing();
+  else await insert.onConflictDoUpdate({ target: keyColumns, set });
 }
