@@ -8,6 +8,7 @@ import {
   type RemoteRecord,
 } from '@/protocol/sync';
 
+import { stringifyWithJson } from './json';
 import { records } from './tables';
 
 import type { StoredRevision, VersionedRecord } from './plan-push';
@@ -21,7 +22,7 @@ const stampColumns = {
   installationId: records.installationId,
 };
 
-export const remoteRecordColumns = { ...stampColumns, data: records.data };
+const remoteRecordColumns = { ...stampColumns, data: records.data };
 
 /** Also matches records of other entities with the same id, such as a document's annotations. */
 function matchesRecordIds(accountId: string, keys: RecordKey[]): SQL | undefined {
@@ -71,17 +72,22 @@ export async function hasRecordedMoney(db: Database, accountId: string): Promise
   return rows.length > 0;
 }
 
+function serialiseWrite({ data: _data, dataJson, ...columns }: VersionedRecord): string {
+  return stringifyWithJson(columns, 'data', dataJson);
+}
+
 /** One statement with one JSON parameter, whatever the number of `writes`. */
 export async function upsertRecords(
   db: Database,
   accountId: string,
   writes: VersionedRecord[],
 ): Promise<void> {
+  const writesJson = `[${writes.map(serialiseWrite).join(',')}]`;
   await db.execute(sql`
     insert into ${records} (account_id, entity, record_id, version, updated_at, installation_id,
       is_finalised, file_id, byte_length, data)
     select ${accountId}, pushed.*
-    from jsonb_to_recordset(${JSON.stringify(writes)}) as pushed (entity text, "recordId" text,
+    from jsonb_to_recordset(${writesJson}) as pushed (entity text, "recordId" text,
       version bigint, "updatedAt" bigint, "installationId" text, "isFinalised" boolean,
       "fileId" text, "byteLength" integer, data jsonb)
     on conflict (account_id, record_id, entity) do update set

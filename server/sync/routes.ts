@@ -6,6 +6,7 @@ import {
   type PushReply,
 } from '@/protocol/sync';
 
+import { stringifyWithJson } from './json';
 import { pullRecords } from './pull';
 import { pushRecords } from './push';
 import { validateRecords } from './validate-records';
@@ -29,11 +30,13 @@ export const syncRoutes: Routes = async (app, context) => {
   app.get(
     '/sync/pull',
     { schema: { querystring: pullQuerySchema } },
-    async ({ session, account, query }): Promise<PullReply> => {
+    async ({ session, account, query }, reply) => {
       // Read first, so that a series never reaches a phone ahead of the numbers issued in it.
       const seriesLetter = await getSeriesLetter(context.db, session);
-      const page = await pullRecords(context.db, session, query);
-      return { ...page, seriesLetter, lastVersion: account.lastVersion };
+      const { recordsJson, hasMore } = await pullRecords(context.db, session, query);
+      const { lastVersion } = account;
+      const fields: Omit<PullReply, 'records'> = { hasMore, lastVersion, seriesLetter };
+      return reply.type('application/json').send(stringifyWithJson(fields, 'records', recordsJson));
     },
   );
 };
