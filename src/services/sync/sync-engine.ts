@@ -40,7 +40,11 @@ export interface SyncEngine {
 
 const BATCH_SIZE_DIVISOR = 4;
 
-export function createSyncEngine(store: Store, api: ApiClient, files: FileRepository): SyncEngine {
+export function createSyncEngine(
+  store: Store,
+  api: ApiClient,
+  files: Pick<FileRepository, 'loadFile' | 'uploadFile'>,
+): SyncEngine {
   const status = createStore<SyncStatus>(() => ({
     isSyncing: false,
     downloadProgress: null,

@@ -1,11 +1,15 @@
 import { router, type Href } from 'expo-router';
 
 import { Button } from '@/components/button';
+import { HStack, VStack } from '@/components/flex';
+import { IconTile } from '@/components/icon';
 import { Row, RowGroup } from '@/components/row';
+import { Text } from '@/components/text';
 import { DocumentRow } from '@/features/documents/components/document-row';
 import { useRuntime } from '@/providers/runtime-context';
 import { useFormatter } from '@/providers/use-formatter';
 import { retryRejectedUploads } from '@/services/sync/sync-queries';
+import { spacing } from '@/theme/metrics';
 
 import { describeAttentionItem } from './attention-wording';
 import { keepDuplicates } from '../repositories/duplicate-documents';
@@ -25,7 +29,15 @@ export function AttentionCard({ item }: { item: AttentionItem }): ReactNode {
 
   return (
     <RowGroup>
-      <Row icon="warning-outline" tone="warning" title={title} subtitle={message} />
+      <HStack align="flex-start" style={{ padding: spacing.lg }}>
+        <IconTile name="warning-outline" tone="warning" />
+        <VStack gap="xs" flex={1}>
+          <Text variant="medium">{title}</Text>
+          <Text variant="small" color="muted">
+            {message}
+          </Text>
+        </VStack>
+      </HStack>
       {link && <Row title={link.label} onPress={() => router.navigate(link.path as Href)} />}
       {'summaries' in item &&
         item.summaries.map((summary) => <DocumentRow key={summary.id} summary={summary} />)}

@@ -8,17 +8,27 @@ import { listAttentionItems } from '../repositories/attention-items';
 export function useAttentionCount(): number {
   const { store, sync } = useRuntime();
   const [itemCount, setItemCount] = useState(0);
+  const hasItems = itemCount > 0;
 
-  useEffect(
-    () =>
-      sync.status.subscribe((status, previousStatus) => {
-        if (status.isSyncing || !previousStatus.isSyncing) return;
-        store.read(listAttentionItems).then(
-          (items) => setItemCount(items.length),
-          (error) => console.warn('listAttentionItems failed', error),
-        );
-      }),
-    [store, sync],
-  );
+  useEffect(() => {
+    function countItems(): void {
+      store.read(listAttentionItems).then(
+        (items) => setItemCount(items.length),
+        (error) => console.warn('listAttentionItems failed', error),
+      );
+    }
+
+    const unsubscribeFromSync = sync.status.subscribe((status, previousStatus) => {
+      if (previousStatus.isSyncing && !status.isSyncing) countItems();
+    });
+    // Keeping a duplicate changes no record, so no sync follows it.
+    const unsubscribeFromStore = store.subscribe(({ changedEntities }) => {
+      if (hasItems && changedEntities.size === 0 && !sync.status.getState().isSyncing) countItems();
+    });
+    return () => {
+      unsubscribeFromSync();
+      unsubscribeFromStore();
+    };
+  }, [store, sync, hasItems]);
   return itemCount;
 }

@@ -1,18 +1,18 @@
-import { and, inArray, lt } from 'drizzle-orm';
-
 import { findCashShortfall } from '@/features/cashbook/repositories/cashbook-queries';
-import { listOverpaidInvoices } from '@/features/documents/repositories/receivables';
+import {
+  listOverpaidInvoices,
+  listOverRefundedInvoices,
+} from '@/features/documents/repositories/receivables';
 import { formatRecordKey } from '@/protocol/sync';
 import { countFiles } from '@/services/files/file-queries';
 import { listRejectedRecords } from '@/services/sync/sync-queries';
-import { documentSummaries, type DocumentSummary } from '@/storage/schema/document-summaries';
-import { payments } from '@/storage/schema/documents';
 
 import { listDuplicateGroups, type DuplicateGroup } from './duplicate-documents';
 
 import type { CashShortfall } from '@/domain/cash/shortfall';
 import type { SyncState } from '@/storage/apply-changes';
 import type { Database } from '@/storage/database';
+import type { DocumentSummary } from '@/storage/schema/document-summaries';
 
 /** Something that the server refused, or that a merge kept although it breaks a rule of entry. */
 export type AttentionItem = { key: string } & (
@@ -22,22 +22,6 @@ export type AttentionItem = { key: string } & (
   | { kind: 'rejected_record'; state: SyncState }
   | { kind: 'rejected_files'; fileCount: number }
 );
-
-function listOverRefundedInvoices(db: Database): Promise<DocumentSummary[]> {
-  const refundedInvoiceIds = db
-    .select({ invoiceId: payments.invoiceId })
-    .from(payments)
-    .where(lt(payments.amountMinor, 0));
-  return db
-    .select()
-    .from(documentSummaries)
-    .where(
-      and(
-        inArray(documentSummaries.id, refundedInvoiceIds),
-        lt(documentSummaries.receivedMinor, 0),
-      ),
-    );
-}
 
 export async function listAttentionItems(db: Database): Promise<AttentionItem[]> {
   const items: AttentionItem[] = [];
