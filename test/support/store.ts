@@ -1,30 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
-import initSqlJs from 'sql.js';
-
 import { openStore } from '@/storage/store';
 
 import { buildProfile } from './records';
+import { openSqlite } from '../../dev/stand-ins/node-sqlite';
 
-/** Opens real SQLite in memory. `sqlite` is the raw connection behind `driver`. */
-export async function openSqlite(bytes?: Uint8Array) {
-  const { Database } = await initSqlJs();
-  const sqlite = new Database(bytes);
-  const driver = {
-    executeScript: async (sql) => void sqlite.run(sql),
-    async executeQuery(sql, parameters) {
-      const statement = sqlite.prepare(sql, parameters);
-      try {
-        const rows = [];
-        while (statement.step()) rows.push(statement.get());
-        return rows;
-      } finally {
-        statement.free();
-      }
-    },
-  };
-  return { sqlite, driver };
-}
+export { openSqlite };
 
 /** A clock that starts at local noon and advances 1 ms on every reading. */
 export function createTestClock(today = '2027-01-07') {

@@ -1,5 +1,5 @@
 import { saveCashEntry } from '@/features/cashbook/repositories/cash-entries';
-import { hasFinalisedDocuments } from '@/features/documents/repositories/document-list';
+import { removeClient } from '@/features/clients/repositories/client-commands';
 import { toggleHomeOfficeDay } from '@/features/home-office/repositories/home-office-days';
 import { updateTaxSettings } from '@/features/taxes/repositories/tax-settings';
 
@@ -10,9 +10,7 @@ import { buildExpense } from '../../support/records';
 const CONTENDED_ACTIONS = {
   saveClient: (tx, { clientId, index }) =>
     tx.saveRecord('client', { ...CLIENTS.find(({ id }) => id === clientId), phone: `${index}` }),
-  async deleteClient(tx, { clientId }) {
-    if (!(await hasFinalisedDocuments(tx.db, clientId))) await tx.deleteRecord('client', clientId);
-  },
+  removeClient: (tx, { clientId }) => removeClient(tx, clientId),
   saveExpense: (tx, { index, method, receiptFileId }) =>
     tx.saveRecord(
       'expense',
