@@ -51,6 +51,7 @@ const DECIMAL_COMMA_COUNTRIES = createCodeSet(
   'AD AL AR AT BA BE BG BO BR BY CL CO CR CY CZ DE DK EC EE ES FI FR GR HR HU ID IS IT LT LU LV ' +
     'MC MD ME MK NL NO PL PT PY RO RS RU SE SI SK SM TR UA UY VE VN XK ZA',
 );
+const POINT_AND_SEMICOLON_COUNTRIES = createCodeSet('CH LI');
 
 const TAX_YEAR_STARTS: Record<string, string> = {
   AU: '07-01',
@@ -106,7 +107,7 @@ export function getCountry(code: string): Country {
     printsTaxId: code !== 'US',
     exemptionNote: EXEMPTION_NOTES[code] ?? DEFAULT_EXEMPTION_NOTES[taxName],
     decimalMark: hasDecimalComma ? ',' : '.',
-    csvSeparator: hasDecimalComma ? ';' : ',',
+    csvSeparator: hasDecimalComma || POINT_AND_SEMICOLON_COUNTRIES.has(code) ? ';' : ',',
   };
 }
 

@@ -36,3 +36,14 @@ test.each([
 ])('%s in %s is named %s', (code, language, expected) => {
   expect(getCountryName(code, language)).toBe(expected);
 });
+
+test.each([
+  ['DE', ',', ';'],
+  ['CH', '.', ';'],
+  ['GB', '.', ','],
+])(
+  'spreadsheets in %s use the decimal mark %j and the separator %j',
+  (code, decimalMark, csvSeparator) => {
+    expect(getCountry(code)).toMatchObject({ decimalMark, csvSeparator });
+  },
+);
