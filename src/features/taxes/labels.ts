@@ -48,12 +48,13 @@ export function getRevenueHint({ taxMode, address }: Profile): string {
   return `What clients paid you, without ${getTaxLabel(address.country, 'middle')}`;
 }
 
+/** `input` is null where purchase tax cannot be reclaimed and none was recorded. */
 export function getVatLabels(
-  { payableMinor }: VatReturn,
+  { payableMinor, inputVatMinor }: VatReturn,
   country: string,
-): Record<'output' | 'input' | 'payable', string> {
+): { output: string; input: string | null; payable: string } {
   const payable = `${getTaxLabel(country)} ${payableMinor < 0 ? 'refund' : 'payable'}`;
-  return getCountry(country).taxName === 'vat'
+  return getCountry(country).isPurchaseTaxReclaimable
     ? { output: 'Output VAT', input: 'Input VAT', payable }
-    : { output: 'Tax on sales', input: 'Tax reclaimed', payable };
+    : { output: 'Tax on sales', input: inputVatMinor === 0 ? null : 'Tax reclaimed', payable };
 }

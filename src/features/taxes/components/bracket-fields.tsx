@@ -6,11 +6,12 @@ import { Button } from '@/components/button';
 import { Card } from '@/components/card';
 import { Columns } from '@/components/columns';
 import { HStack, VStack } from '@/components/flex';
-import { MoneyField, PercentField } from '@/components/form/text-field';
+import { PercentField, TextField } from '@/components/form/text-field';
 import { IconButton } from '@/components/icon-button';
 import { Section } from '@/components/section';
 import { Text } from '@/components/text';
 import { MAX_BRACKETS } from '@/domain/records/tax-settings';
+import { useProfile } from '@/providers/profile-context';
 import { spacing } from '@/theme/metrics';
 
 import type { TaxRatesOutput, TaxRatesValues } from '../validation/tax-rates-form';
@@ -33,6 +34,7 @@ export function BracketFields({
   title,
   offersRisingRates,
 }: BracketFieldsProps): ReactNode {
+  const { currency } = useProfile();
   const { fields, append, remove } = useFieldArray({ control, name: `${name}.brackets` });
   return (
     <Section
@@ -52,10 +54,11 @@ export function BracketFields({
               />
             </HStack>
             <Columns minWidth={offersRisingRates ? 220 : 110}>
-              <MoneyField
+              <TextField
                 control={control}
                 name={`${name}.brackets.${index}.upToMinor`}
-                label="Up to"
+                kind="decimal"
+                label={`Up to (${currency})`}
                 aria-label={`Bracket ${index + 1} up to`}
               />
               <Columns minWidth={100}>

@@ -38,7 +38,11 @@ export function IncomeTaxRows({ incomeTax }: { incomeTax: IncomeTax }): ReactNod
   return (
     <>
       {deductions.length > 0 && (
-        <FigureRow label="Taxable income" hint="The profit, less:" amountMinor={taxableMinor} />
+        <FigureRow
+          label="Taxable income"
+          hint="The year’s profit, less the following"
+          amountMinor={taxableMinor}
+        />
       )}
       {deductions.map(({ kind, amountMinor }) => (
         <FigureRow

@@ -45,7 +45,7 @@ function DateRangeFields({ period, onChange }: Omit<PeriodPickerProps, 'yearStar
   }
 
   return (
-    <Columns>
+    <Columns minWidth={150}>
       <DatePicker label="From" value={startDate} onChange={changeStartDate} />
       <DatePicker label="To" value={endDate} onChange={changeEndDate} />
     </Columns>

@@ -78,7 +78,7 @@ export function VatReturnCard({
       href="/taxes/return"
       figures={[
         { label: labels.output, amountMinor: vatReturn.outputVatMinor },
-        { label: labels.input, amountMinor: vatReturn.inputVatMinor },
+        ...(labels.input ? [{ label: labels.input, amountMinor: vatReturn.inputVatMinor }] : []),
         { label: labels.payable, amountMinor: vatReturn.payableMinor, isResult: true },
       ]}
     />

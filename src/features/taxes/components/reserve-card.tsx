@@ -44,8 +44,8 @@ function SetAsideSection({ summary }: { summary: ReserveSummary }): ReactNode {
       </Text>
       <Text variant="caption" color="muted">
         {unpaidYears.length === 0
-          ? 'Your tax reserve for what you’ve earned so far'
-          : `${formatMoney(currentYear.outstandingMinor)} for this year, plus the unpaid tax below`}
+          ? 'Your tax reserve for earnings so far'
+          : `${formatMoney(currentYear.outstandingMinor)} for this year, plus unpaid tax`}
       </Text>
     </Touchable>
   );

@@ -95,7 +95,7 @@ export function TaxPaymentSheet({ taxPayment, onClose }: TaxPaymentSheetProps): 
         />
       )}
       <MoneyField control={control} name="amount" label="Amount" />
-      <Columns>
+      <Columns minWidth={150}>
         <DateField control={control} name="date" label="Date" maxDate={today} />
         <SelectField control={control} name="taxYear" label="For tax year" options={yearOptions} />
       </Columns>

@@ -1,4 +1,3 @@
-import { getCountry } from '@/domain/countries';
 import { negateAmount } from '@/domain/decimal';
 import { useProfile } from '@/providers/profile-context';
 
@@ -31,7 +30,7 @@ export function VatRows({ range, vatReturn }: VatRowsProps): ReactNode {
           amount: 'vatMinor',
         })}
       />
-      {(getCountry(address.country).isPurchaseTaxReclaimable || inputVatMinor !== 0) && (
+      {labels.input !== null && (
         <FigureRow
           label={labels.input}
           hint="Paid on purchases"

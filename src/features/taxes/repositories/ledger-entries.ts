@@ -1,10 +1,10 @@
-import { and, between, desc, eq, getTableColumns, inArray, ne, sql } from 'drizzle-orm';
+import { and, between, desc, eq, getTableColumns, inArray, ne, sql, type SQL } from 'drizzle-orm';
 
 import { sumSelection, type LedgerEntry, type LedgerSelection } from '@/domain/tax/ledger';
 import { selectPage, type Cursor, type Page } from '@/storage/paging';
 import { expenses } from '@/storage/schema/books';
 import { documents } from '@/storage/schema/documents';
-import { ledgerEntries } from '@/storage/schema/ledger';
+import { ledgerEntries, ledgerTotals } from '@/storage/schema/ledger';
 import { isAnyOf } from '@/storage/sql-helpers';
 
 import { getLedgerTotals } from './ledger-totals';
@@ -19,6 +19,17 @@ export interface LedgerRow extends LedgerEntry {
   counterparty: string;
   /** Null on an expense. */
   invoiceNumber: string | null;
+}
+
+function matchesSelection(
+  table: typeof ledgerEntries | typeof ledgerTotals,
+  { account, categories, vatRateE3 }: LedgerSelection,
+): SQL | undefined {
+  return and(
+    eq(table.account, account),
+    categories && inArray(table.category, categories),
+    vatRateE3 === undefined ? undefined : eq(table.vatRateE3, vatRateE3),
+  );
 }
 
 /** Returns a page of the entries behind a report's figure, newest first. */
@@ -36,13 +47,22 @@ export function listLedgerRows(
     .from(ledgerEntries)
     .leftJoin(documents, eq(documents.id, ledgerEntries.groupId))
     .leftJoin(expenses, eq(expenses.id, ledgerEntries.groupId));
+  // Reading only the days that have matching totals keeps a rare category from scanning the range.
+  const matchingDates = db
+    .select({ date: ledgerTotals.date })
+    .from(ledgerTotals)
+    .where(
+      and(
+        eq(ledgerTotals.granularity, 'day'),
+        between(ledgerTotals.date, filter.startDate, filter.endDate),
+        matchesSelection(ledgerTotals, filter),
+      ),
+    );
   return selectPage(query, {
     where: and(
-      eq(ledgerEntries.account, filter.account),
+      inArray(ledgerEntries.date, matchingDates),
+      matchesSelection(ledgerEntries, filter),
       ne(ledgerEntries[filter.amount], 0),
-      between(ledgerEntries.date, filter.startDate, filter.endDate),
-      filter.categories && inArray(ledgerEntries.category, filter.categories),
-      filter.vatRateE3 === undefined ? undefined : eq(ledgerEntries.vatRateE3, filter.vatRateE3),
     ),
     sortColumns: [ledgerEntries.date, ledgerEntries.sourceId, ledgerEntries.vatRateE3],
     direction: 'desc',

@@ -41,6 +41,7 @@ export function ProfitAndLossScreen(): ReactNode {
       actions={
         <Button
           isCompact
+          variant="secondary"
           icon="share-outline"
           label="PDF"
           aria-label="Share as PDF"

@@ -36,6 +36,7 @@ export function TaxPaymentsScreen(): ReactNode {
       actions={
         <Button
           isCompact
+          variant="secondary"
           icon="add"
           label="Add"
           aria-label="Add tax payment"
