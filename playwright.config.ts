@@ -13,7 +13,7 @@ const webServers = [
     cwd: 'dev',
     env: { EXPO_OFFLINE: '1' },
     url: getDevUrl('app'),
-    timeout: 600_000,
+    timeout: 1_200_000,
   },
   { command: 'npx tsx dev/printer/main.ts', url: `${getDevUrl('printer')}/health` },
   {

@@ -5,11 +5,11 @@ const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'chro
 
 /** Returns CHROMIUM_PATH, or the first Chromium executable on PATH. */
 export function findChromium(): string {
-  const { CHROMIUM_PATH, PATH = '' } = process.env;
-  if (CHROMIUM_PATH) return CHROMIUM_PATH;
+  if (process.env.CHROMIUM_PATH) return process.env.CHROMIUM_PATH;
 
+  const directories: string[] = (process.env.PATH ?? '').split(path.delimiter);
   const executablePath = EXECUTABLE_NAMES.flatMap((name) =>
-    PATH.split(path.delimiter).map((directory: string) => path.join(directory, name)),
+    directories.map((directory) => path.join(directory, name)),
   ).find((candidate) => existsSync(candidate));
   if (executablePath === undefined) {
     throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH to its executable.');
