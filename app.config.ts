@@ -16,7 +16,14 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/images/icon.png',
-  ios: { bundleIdentifier: APPLICATION_ID, supportsTablet: true },
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    supportsTablet: true,
+    infoPlist: {
+      // Debug builds load their bundle from Metro over the local network.
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+    },
+  },
   android: {
     package: APPLICATION_ID,
     adaptiveIcon: {
@@ -48,7 +55,8 @@ const config: ExpoConfig = {
         cameraPermission: CAMERA_REASON,
         microphonePermission: false,
         recordAudioAndroid: false,
-        // The scanner would add Google's ML Kit to the Android build.
+        // The scanner would add Google's ML Kit on Android. The prebuilt module always has it, so
+        // package.json lists expo-camera under buildFromSource.
         barcodeScannerEnabled: false,
       },
     ],
