@@ -2,7 +2,6 @@ import { StyleSheet } from 'react-native';
 
 import { Card } from '@/components/card';
 import { Columns } from '@/components/columns';
-import { HStack } from '@/components/flex';
 import { QueryView } from '@/components/query-view';
 import { Text } from '@/components/text';
 import { formatCount } from '@/domain/plural';
@@ -35,16 +34,14 @@ function ReceivablesCard({ status, invoiceCount, amountMinor }: ReceivablesCardP
       onPress={() => openInvoiceList(status)}
       style={styles.card}
     >
-      <HStack wraps gap="none" justify="space-between" style={styles.heading}>
-        <Text variant="label" color={color}>
-          {title}
-        </Text>
-        <Text variant="caption" color="muted">
-          {countText}
-        </Text>
-      </HStack>
+      <Text variant="label" color={color}>
+        {title}
+      </Text>
       <Text isTabular adjustsFontSizeToFit numberOfLines={1} variant="title" color={color}>
         {amountText}
+      </Text>
+      <Text variant="caption" color="muted">
+        {countText}
       </Text>
     </Card>
   );
@@ -69,6 +66,5 @@ export function ReceivablesCards(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, justifyContent: 'space-between', gap: 2, paddingVertical: spacing.md },
-  heading: { columnGap: spacing.xs },
+  card: { gap: 0, paddingVertical: spacing.md },
 });
