@@ -1,6 +1,9 @@
 import { describe, expect, test } from 'vitest';
 
-import { cancelInvoice } from '@/features/documents/repositories/cancellation';
+import {
+  cancelAndReissueInvoice,
+  cancelInvoice,
+} from '@/features/documents/repositories/cancellation';
 import {
   createDeliveryNote,
   duplicateDocument,
@@ -143,5 +146,33 @@ test('a duplicate is an unlinked draft with the dates of today', async () => {
     supplyDate: null,
     notes: 'Thank you',
     grossMinor: 11_900,
+  });
+});
+
+describe('copying an exempt invoice in regular mode', () => {
+  async function openAfterModeChange() {
+    const app = await openInvoicingStore({ profile: { taxMode: 'exempt' } });
+    const invoice = await app.issueDocument();
+    await app.updateProfile({ taxMode: 'regular' });
+    return { app, invoice };
+  }
+
+  test('a duplicate charges VAT once the business has left exempt mode', async () => {
+    const { app, invoice } = await openAfterModeChange();
+
+    expect((await app.runCommand(duplicateDocument, invoice.id)).vatMinor).toBe(1_900);
+  });
+
+  test('a replacement stays exempt', async () => {
+    const { app, invoice } = await openAfterModeChange();
+
+    expect((await app.runCommand(cancelAndReissueInvoice, invoice.id)).vatMinor).toBe(0);
+  });
+
+  test('a duplicate keeps an exemption that was chosen for the invoice', async () => {
+    const app = await openInvoicingStore();
+    const invoice = await app.issueDocument({ taxTreatment: 'exempt' });
+
+    expect((await app.runCommand(duplicateDocument, invoice.id)).vatMinor).toBe(0);
   });
 });

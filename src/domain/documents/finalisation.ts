@@ -52,6 +52,7 @@ export function buildSnapshot(
     homeCurrency: profile.currency,
     style: profile.documentStyle,
     taxNote: hasPrices(draft.type) ? getTaxNote(draft.taxTreatment, draft.language, profile) : '',
+    isSellerExempt: profile.taxMode === 'exempt',
     source: source && describeSource(source),
   };
 }

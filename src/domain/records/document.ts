@@ -41,6 +41,8 @@ export const snapshotSchema = z.object({
   style: documentStyleSchema,
   /** Empty under the standard tax treatment. */
   taxNote: textSchema,
+  /** True when the tax mode of the business, not a choice for this document, made it exempt. */
+  isSellerExempt: z.boolean().optional(),
   /** On a replacement invoice, the money that was moved to it when it was issued. */
   prepaidMinor: z.int().nonnegative().optional(),
   source: z

@@ -18,14 +18,16 @@ async function saveCopy(
   const client = await findDraftClient(tx.db, original.clientId);
   const identity = { id: tx.createId(), type: overrides.type ?? original.type, now: tx.now };
   const lastRate = await findLastExchangeRate(tx.db, original.currency, profile.currency);
+  const defaults = buildEmptyDraft(identity, profile, client);
   return saveDraft(tx, {
-    ...buildEmptyDraft(identity, profile, client),
+    ...defaults,
     clientReference: original.clientReference,
     notes: original.notes,
     language: original.language,
     currency: original.currency,
     exchangeRate: lastRate?.rate ?? null,
-    taxTreatment: original.taxTreatment,
+    // A business that has since left exempt mode must charge VAT on new work.
+    taxTreatment: original.snapshot?.isSellerExempt ? defaults.taxTreatment : original.taxTreatment,
     lines: original.lines.map((line) => ({ ...line, id: tx.createId() })),
     unparsedInput: original.unparsedInput,
     ...overrides,
@@ -55,7 +57,8 @@ export async function createDeliveryNote(tx: Transaction, sourceId: string): Pro
   return saveCopy(tx, source, { ...getLinkFields(source), type: 'delivery_note', notes: '' });
 }
 
-/** The replacement bills the same supply, so it keeps the supply dates and the exchange rate. */
+/** The replacement bills the same supply, so it keeps its dates, rate and tax treatment. */
 export function saveReplacementDraft(tx: Transaction, invoice: Document): Promise<Document> {
-  return saveCopy(tx, invoice, { ...getLinkFields(invoice), exchangeRate: invoice.exchangeRate });
+  const { exchangeRate, taxTreatment } = invoice;
+  return saveCopy(tx, invoice, { ...getLinkFields(invoice), exchangeRate, taxTreatment });
 }
