@@ -8,7 +8,7 @@ import {
 import { RuleError } from '@/domain/errors';
 import { createSqlDriver } from '@/services/device/sql-driver';
 
-import { throwIfFailing } from './failures';
+import { setFailure, throwIfFailing } from './failures';
 
 import type { Keyring } from '@/services/device/keyring';
 import type { DatabaseFile } from '@/services/services';
@@ -65,6 +65,7 @@ export function createDatabaseFile(
 
   return {
     async openConnection() {
+      throwIfFailing('databaseKey');
       const driver = createSqlDriver(await getConnection());
       if ((await keyring.findKeys()) === null) await keyring.createKeys();
       await prepareDatabase(driver);
@@ -81,6 +82,7 @@ export function createDatabaseFile(
       await connection?.closeAsync();
       connection = undefined;
       await keyring.deleteKeys();
+      setFailure('databaseKey', false);
       await deleteDatabaseAsync(DATABASE_NAME);
       await deleteDatabaseAsync(BACKUP_NAME);
     },

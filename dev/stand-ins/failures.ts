@@ -1,11 +1,14 @@
-const FAILURE_MESSAGES = {
-  database: 'database or disk is full',
-  fileStore: 'ENOSPC: no space left on device',
-  printer: 'The print job failed',
-  shareSheet: 'The share sheet failed to open',
+import { DatabaseKeyError } from '@/services/database-key-error';
+
+const FAILURES = {
+  database: new Error('database or disk is full'),
+  databaseKey: new DatabaseKeyError('The keychain has no key for the existing database'),
+  fileStore: new Error('ENOSPC: no space left on device'),
+  printer: new Error('The print job failed'),
+  shareSheet: new Error('The share sheet failed to open'),
 };
 
-export type FailureName = keyof typeof FAILURE_MESSAGES;
+export type FailureName = keyof typeof FAILURES;
 
 const getStorageKey = (name: FailureName): string => `dev.failure.${name}`;
 
@@ -16,6 +19,6 @@ export function setFailure(name: FailureName, isFailing: boolean): void {
 
 export function throwIfFailing(name: FailureName): void {
   if (sessionStorage.getItem(getStorageKey(name)) === 'true') {
-    throw new Error(FAILURE_MESSAGES[name]);
+    throw FAILURES[name];
   }
 }
