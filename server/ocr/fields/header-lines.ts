@@ -23,7 +23,10 @@ export function findLegalForm(text: string): { startIndex: number; endIndex: num
 }
 
 function isLegibleWord({ text, confidence }: Word): boolean {
-  return /[\p{L}\d&]/u.test(text) && (confidence >= MIN_WORD_CONFIDENCE || /\p{L}{4}/u.test(text));
+  return (
+    /[\p{L}\d&]/u.test(text) &&
+    (confidence >= MIN_WORD_CONFIDENCE || /\p{L}{4}|(\p{Lu})(?!\1)\p{Lu}{2}/u.test(text))
+  );
 }
 
 /** Removes the marks that logos, paper edges and decoration leave at either end of a line. */

@@ -11,7 +11,7 @@ export const REGISTRATION_NUMBER = /\d{5,}[ -]{0,2}[a-z]\b|\b(?:co|company)\W+(?
 export const ADDRESS = new RegExp(
   [
     /\b\d{4,5}\b/,
-    /^(?:no|lot|unit|level)\W*\w?\W?\d|\b(?:jalan|jln)\b/,
+    /^(?:no|lot|unit|level)\W*(?:\w\W?){0,2}\d|\b(?:jalan|jln)\b/,
     /(?:stra(?:ss|ß|b)e|str\.?|platz|weg|allee|damm|gasse|ring) ?\d/,
     /\d.* (?:street|st|road|rd|avenue|ave|lane|drive|dr|blvd|way|place|square)\b/,
   ]

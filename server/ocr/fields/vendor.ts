@@ -25,8 +25,6 @@ import type { Candidate } from './candidates';
 const MAX_NAME_WORDS = 9;
 /** By rank among the header's possible names. */
 const POSITION_SCORES = [3, 1.5, 1];
-/** A less legible line does not lower the rank of the names below it. */
-const MIN_RANKED_LEGIBILITY = 0.75;
 const ENGLISH_LEGAL_FORM_SCORE = 3.5;
 /** On a German till receipt the company is often a franchisee that the customer does not know. */
 const GERMAN_LEGAL_FORM_SCORE = 0.5;
@@ -48,9 +46,13 @@ function getComparisonKey(text: string): string {
 function extractName(line: TextLine): TextLine {
   const text = getSearchText(line);
   const startIndex = NAME_PREFIX.exec(text)?.[0].length ?? 0;
-  const endIndex =
-    findLegalForm(text)?.endIndex ??
-    Math.min(...NAME_TERMINATORS.map((pattern) => pattern.exec(text)?.index ?? text.length));
+  const endIndexes = NAME_TERMINATORS.map((pattern) => pattern.exec(text)?.index ?? text.length);
+  // A legal form that only plain words follow is probably a misread part of the name.
+  const legalForm = findLegalForm(text);
+  if (legalForm && /[^a-z ]|^.{0,3}$/.test(text.slice(legalForm.endIndex))) {
+    endIndexes.push(legalForm.endIndex);
+  }
+  const endIndex = Math.min(...endIndexes);
   return line.slice(countWordsBefore(line, startIndex), countWordsBefore(line, endIndex));
 }
 
@@ -84,7 +86,7 @@ function scoreFollowingText(lineText = '', nextText = ''): number {
 
 /** From 0 to 1. Text without any capital letter is more often a misread logo or a slogan. */
 function getLegibility(name: TextLine): number {
-  return (getMeanConfidence(name) / 100) * (/\p{Lu}/u.test(getLineText(name)) ? 1 : 0.75);
+  return (getMeanConfidence(name) / 100) ** 2 * (/\p{Lu}/u.test(getLineText(name)) ? 1 : 0.75);
 }
 
 function formatName(name: TextLine): string {
@@ -104,10 +106,7 @@ export function findVendorCandidates(lines: TextLine[]): Candidate<string>[] {
     .map((line, index) => ({ name: extractName(line), index }))
     .filter(({ name }) => isPossibleName(name));
 
-  return names.map(({ name, index }) => {
-    const rank = names.filter(
-      (other) => other.index < index && getLegibility(other.name) > MIN_RANKED_LEGIBILITY,
-    ).length;
+  return names.map(({ name, index }, rank) => {
     const text = getSearchText(name);
     const brand = findBrand(name, domains);
     let score =
