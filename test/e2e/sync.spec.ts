@@ -193,3 +193,16 @@ test('a phone can erase its copy after another deleted all data', async ({ app, 
 
   await expect(getButton(page, /^Country:/)).toBeVisible();
 });
+
+test('a repeated number is announced on the dashboard, and can be kept', async ({ app, page }) => {
+  const duplicates = [1, 2].map(() => buildFinalisedDocument({ clientId: client.id }));
+  await app.open({ path: ACCOUNT_PATH, records: { client: [client], document: duplicates } });
+  await signIn(page);
+  await openTab(page, 'Dashboard');
+  await getButton(page, 'Review').click();
+  await expect(getVisibleText(page, '2027-0001 was used more than once')).toBeVisible();
+
+  await getButton(page, 'Keep them as they are').click();
+
+  await expect(getVisibleText(page, 'Needs attention')).toBeHidden();
+});
