@@ -25,7 +25,7 @@ function formatFileSize(byteLength: number, { formatNumber }: Formatter): string
 
 /** Lists the parts of a prepared export. Each can be shared, and shared again. */
 export function ExportResult({ controller }: { controller: ExportController }): ReactNode {
-  const { partStates, progress, cancelTask, closeExport } = controller;
+  const { partStates, progressStore, cancelTask, closeExport } = controller;
   const formatter = useFormatter();
   // One lock for all rows, so that only one part is in memory at a time.
   const { run: sharePart } = useAction(controller.sharePart);
@@ -35,7 +35,7 @@ export function ExportResult({ controller }: { controller: ExportController }): 
   const nextPart = partStates[nextIndex]?.part;
 
   function renderFooter(): ReactNode {
-    if (progress) return <TaskProgress progress={progress} onCancel={cancelTask} />;
+    if (progressStore) return <TaskProgress progressStore={progressStore} onCancel={cancelTask} />;
     if (nextPart === undefined) return <Button label="Done" onPress={closeExport} />;
     return (
       <Button

@@ -3,14 +3,9 @@ import { AppState } from 'react-native';
 
 import { useRuntime } from '@/providers/runtime-context';
 
-import { useExportTask } from './use-export-task';
+import { useExportTask, type ExportTaskRunner } from './use-export-task';
 import { buildExportFile } from '../repositories/export-file';
-import {
-  planExport,
-  type ExportPart,
-  type ExportProgress,
-  type ExportRequest,
-} from '../repositories/export-plan';
+import { planExport, type ExportPart, type ExportRequest } from '../repositories/export-plan';
 
 export interface PartState {
   part: ExportPart;
@@ -19,20 +14,23 @@ export interface PartState {
   missingCount: number;
 }
 
-export interface ExportController {
+export interface ExportController extends Omit<ExportTaskRunner, 'runTask'> {
   /** Empty until an export is ready. */
   partStates: PartState[];
-  progress: ExportProgress | null;
   /** Prepares the export, then shares its first part. */
   startExport(request: ExportRequest): Promise<void>;
   sharePart(part: ExportPart): Promise<void>;
-  cancelTask(): void;
   closeExport(): void;
+}
+
+function createPartState(part: ExportPart): PartState {
+  const missingCount = part.format === 'zip' ? part.missingAttachments.length : 0;
+  return { part, wasShared: false, missingCount };
 }
 
 export function useExport(): ExportController {
   const runtime = useRuntime();
-  const { progress, runTask, cancelTask } = useExportTask();
+  const { progressStore, runTask, cancelTask } = useExportTask();
   const [partStates, setPartStates] = useState<PartState[]>([]);
   const wasBackgroundedRef = useRef(false);
 
@@ -61,13 +59,13 @@ export function useExport(): ExportController {
 
   return {
     partStates,
-    progress,
+    progressStore,
     cancelTask,
     async startExport(request) {
       wasBackgroundedRef.current = false;
       const parts = await runTask((task) => planExport(runtime, request, task));
       if (!parts?.[0]) return;
-      setPartStates(parts.map((part) => ({ part, wasShared: false, missingCount: 0 })));
+      setPartStates(parts.map(createPartState));
       await buildAndSharePart(parts[0]);
     },
     sharePart(part) {

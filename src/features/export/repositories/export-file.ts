@@ -7,6 +7,8 @@ import type { ArchiveContents, ExportPart, ExportTask } from './export-plan';
 import type { PdfRuntime } from '@/features/pdf/repositories/document-pdf';
 import type { FileContent } from '@/services/services';
 
+const READ_BATCH_SIZE = 4;
+
 export interface ExportFile extends FileContent {
   fileName: string;
   /** The number of attachments that this file lists as missing. */
@@ -23,12 +25,16 @@ async function buildArchive(
     onProgress({ label: 'Packing files', fraction });
   const entries = [...tables];
   const missing = [...missingAttachments];
-  for (const [index, attachment] of attachments.entries()) {
+  for (let startIndex = 0; startIndex < attachments.length; startIndex += READ_BATCH_SIZE) {
     await checkpoint();
-    reportProgress(index / attachments.length / 2);
-    const file = await loadAttachment(runtime, attachment);
-    if (file) entries.push({ path: attachment.path, bytes: file.bytes });
-    else missing.push(attachment);
+    reportProgress(startIndex / attachments.length / 2);
+    const batch = attachments.slice(startIndex, startIndex + READ_BATCH_SIZE);
+    const files = await Promise.all(batch.map((attachment) => loadAttachment(runtime, attachment)));
+    for (const [index, attachment] of batch.entries()) {
+      const file = files[index];
+      if (file) entries.push({ path: attachment.path, bytes: file.bytes });
+      else missing.push(attachment);
+    }
   }
   if (missing.length > 0) {
     const bytes = await encodeCsv(defineMissingFileTable(missing), dialect, checkpoint);

@@ -19,8 +19,8 @@ import type { ZipEntry } from '../zip-writer';
 import type { DateRange, IsoDate } from '@/domain/dates';
 import type { PdfRuntime } from '@/features/pdf/repositories/document-pdf';
 
-/** The limit of a part's content. Building one needs about twice this in memory. */
-export const MAX_PART_BYTES = 24_000_000;
+/** The limit of a part's content. Decrypting, archiving and sharing each copy it in memory. */
+export const MAX_PART_BYTES = 15_000_000;
 const MAX_BUSINESS_NAME_LENGTH = 40;
 
 export type ExportFormat = 'zip' | 'csv';

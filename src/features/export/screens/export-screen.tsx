@@ -39,7 +39,7 @@ export function ExportScreen(): ReactNode {
   const [period, setPeriod] = useState(() => getPeriod('year', today, taxYearStart));
   const [format, setFormat] = useState<ExportFormat>('zip');
   const controller = useExport();
-  const { progress, partStates, startExport, cancelTask } = controller;
+  const { progressStore, partStates, startExport, cancelTask } = controller;
   const countsQuery = useLiveQuery(
     ['exportCounts', period.startDate, period.endDate],
     (db) => countExportRecords(db, period),
@@ -48,8 +48,8 @@ export function ExportScreen(): ReactNode {
   const isEmpty = countsQuery.data && Object.values(countsQuery.data).every((count) => count === 0);
 
   const footer =
-    progress && partStates.length === 0 ? (
-      <TaskProgress progress={progress} onCancel={cancelTask} />
+    progressStore && partStates.length === 0 ? (
+      <TaskProgress progressStore={progressStore} onCancel={cancelTask} />
     ) : (
       <Button
         label={`Export ${format.toUpperCase()}`}
