@@ -18,6 +18,8 @@ const PAYMENT_TYPES = ['Payment', 'Refund', 'Moved payment', 'Kept by bank'];
 const FIXED_ACTIONS = [
   { name: 'issueInvoice' },
   { name: 'recordPayment' },
+  { name: 'voidPayment' },
+  { name: 'recordPayment' },
   { name: 'recordRefund' },
   { name: 'reissuePaidInvoice' },
   { name: 'writeOffRemainder', kind: 'bank_fee' },
@@ -56,7 +58,9 @@ beforeAll(async () => {
   const { store, clock } = books;
   await store.write((tx) => tx.saveRecords('client', CLIENTS));
   await store.write(saveCosts);
-  const actions = [...FIXED_ACTIONS, ...fc.sample(fc.noBias(actionArbitrary), 80)];
+  // A random void could remove the only row of a type.
+  const randomAction = actionArbitrary.filter(({ name }) => name !== 'voidPayment');
+  const actions = [...FIXED_ACTIONS, ...fc.sample(fc.noBias(randomAction), 80)];
   for (const [index, action] of actions.entries()) {
     clock.setToday(getDate(3 * index));
     await store
