@@ -47,6 +47,7 @@ export function listLedgerRows(
     .from(ledgerEntries)
     .leftJoin(documents, eq(documents.id, ledgerEntries.groupId))
     .leftJoin(expenses, eq(expenses.id, ledgerEntries.groupId));
+  const latestDate = cursor === null ? filter.endDate : String(cursor[0]);
   // Reading only the days that have matching totals keeps a rare category from scanning the range.
   const matchingDates = db
     .select({ date: ledgerTotals.date })
@@ -54,7 +55,7 @@ export function listLedgerRows(
     .where(
       and(
         eq(ledgerTotals.granularity, 'day'),
-        between(ledgerTotals.date, filter.startDate, filter.endDate),
+        between(ledgerTotals.date, filter.startDate, latestDate),
         matchesSelection(ledgerTotals, filter),
       ),
     );

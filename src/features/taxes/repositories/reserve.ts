@@ -29,8 +29,6 @@ export interface YearReserve extends Reserve {
   input: ReserveInput;
   profitAndLoss: ProfitAndLoss;
   vatReturn: VatReturn;
-  /** Whether the year has an invoice, a payment, an expense or an opening profit. */
-  hasRecords: boolean;
 }
 
 export interface ReserveSummary {
@@ -84,7 +82,6 @@ async function listYearReserves(
       input,
       profitAndLoss,
       vatReturn,
-      hasRecords: totals.length > 0 || Boolean(settings.openingProfitMinor),
     } satisfies YearReserve;
   });
   return reserves as [YearReserve, ...YearReserve[]];
@@ -99,20 +96,21 @@ export async function getYearReserve(
   return reserve;
 }
 
-async function isOpeningProfitMissing(db: Database, year: YearReserve): Promise<boolean> {
-  if (year.input.settings.openingProfitMinor !== null) return false;
-  const firstDate = await findFirstLedgerDate(db);
-  return (
-    firstDate !== null && countDaysBetween(year.range.startDate, firstDate) >= MID_YEAR_START_DAYS
-  );
+function isOpeningProfitMissing(year: YearReserve, firstDate: IsoDate | null): boolean {
+  if (firstDate === null || year.input.settings.openingProfitMinor !== null) return false;
+  return countDaysBetween(year.range.startDate, firstDate) >= MID_YEAR_START_DAYS;
 }
 
 export async function getReserveSummary(db: Database, today: IsoDate): Promise<ReserveSummary> {
   const context = await loadTaxContext(db);
   const taxYear = getTaxYear(today, context.profile.taxYearStart);
-  const unsettledYears = listEarlierYears(taxYear).filter(
-    (year) => !context.getSettings(year).isSettled,
-  );
+  const firstDate = await findFirstLedgerDate(db);
+  const firstYear = getTaxYear(firstDate ?? today, context.profile.taxYearStart);
+  // Years that were kept in other books are skipped, or a refund for one would count as a debt.
+  const unsettledYears = listEarlierYears(taxYear).filter((year) => {
+    const { isSettled, openingProfitMinor } = context.getSettings(year);
+    return !isSettled && (year >= firstYear || Boolean(openingProfitMinor));
+  });
 
   const [currentYear, ...earlierYears] = await listYearReserves(
     db,
@@ -120,14 +118,13 @@ export async function getReserveSummary(db: Database, today: IsoDate): Promise<R
     [taxYear, ...unsettledYears],
     today,
   );
-  // A refund for a year that was kept in other books is no debt.
-  const unpaidYears = earlierYears.filter((year) => year.hasRecords && year.outstandingMinor > 0);
+  const unpaidYears = earlierYears.filter((year) => year.outstandingMinor > 0);
   const unpaidMinor = sumBy(unpaidYears, (year) => year.outstandingMinor);
   return {
     currentYear,
     unpaidYears,
     unpaidMinor,
     setAsideMinor: currentYear.outstandingMinor + unpaidMinor,
-    needsOpeningProfit: await isOpeningProfitMissing(db, currentYear),
+    needsOpeningProfit: isOpeningProfitMissing(currentYear, firstDate),
   };
 }
