@@ -1,5 +1,7 @@
+import { CATEGORY_LABELS } from './labels';
+
 import type { DateRange } from '@/domain/dates';
-import type { LedgerSelection } from '@/domain/tax/ledger';
+import type { CostCategory, LedgerSelection } from '@/domain/tax/ledger';
 import type { Href } from 'expo-router';
 
 export function getRecordsHref(
@@ -10,6 +12,19 @@ export function getRecordsHref(
     pathname: '/taxes/records',
     params: { ...selection, categories: selection.categories?.join(','), startDate, endDate },
   };
+}
+
+export function getRevenueHref(range: DateRange): Href {
+  return getRecordsHref(range, { title: 'Revenue', account: 'paid', amount: 'netMinor' });
+}
+
+export function getExpensesHref(range: DateRange, category?: CostCategory): Href {
+  return getRecordsHref(range, {
+    title: category ? CATEGORY_LABELS[category] : 'Expenses',
+    account: 'expense',
+    amount: 'netMinor',
+    categories: category && [category],
+  });
 }
 
 export function getDeductionHref(

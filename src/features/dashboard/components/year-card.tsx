@@ -9,7 +9,7 @@ import { Section } from '@/components/section';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import { formatTaxYear } from '@/domain/tax/tax-years';
-import { getRecordsHref } from '@/features/taxes/routes';
+import { getExpensesHref, getRevenueHref } from '@/features/taxes/routes';
 import { useProfile } from '@/providers/profile-context';
 import { useFormatter } from '@/providers/use-formatter';
 import { radius } from '@/theme/metrics';
@@ -72,21 +72,13 @@ export function YearCard({
             label="Revenue"
             amountMinor={revenueMinor}
             color={REVENUE_COLOR}
-            href={getRecordsHref(year.range, {
-              title: 'Revenue',
-              account: 'paid',
-              amount: 'netMinor',
-            })}
+            href={getRevenueHref(year.range)}
           />
           <SeriesTotal
             label="Expenses"
             amountMinor={expensesMinor}
             color={EXPENSES_COLOR}
-            href={getRecordsHref(year.range, {
-              title: 'Expenses',
-              account: 'expense',
-              amount: 'netMinor',
-            })}
+            href={getExpensesHref(year.range)}
           />
         </HStack>
         <MonthlyChart months={months} />

@@ -2,13 +2,11 @@ import { negateAmount } from '@/domain/decimal';
 import { useProfile } from '@/providers/profile-context';
 
 import { CATEGORY_LABELS, getRevenueHint } from '../labels';
-import { getDeductionHref, getRecordsHref } from '../routes';
+import { getDeductionHref, getExpensesHref, getRevenueHref } from '../routes';
 import { FigureRow } from './figure-row';
 
 import type { DateRange } from '@/domain/dates';
-import type { CostCategory } from '@/domain/tax/ledger';
 import type { ProfitAndLoss } from '@/domain/tax/profit-and-loss';
-import type { Href } from 'expo-router';
 import type { ReactNode } from 'react';
 
 interface ProfitRowsProps {
@@ -20,23 +18,18 @@ interface ProfitRowsProps {
 /** The lines that sum to the profit, each linked to its records. */
 export function ProfitRows({ range, profitAndLoss, showsCategories }: ProfitRowsProps): ReactNode {
   const profile = useProfile();
-
-  function getExpensesHref(title: string, categories?: CostCategory[]): Href {
-    return getRecordsHref(range, { title, account: 'expense', amount: 'netMinor', categories });
-  }
-
   return (
     <>
       <FigureRow
         label="Revenue"
         hint={getRevenueHint(profile)}
         amountMinor={profitAndLoss.revenueMinor}
-        href={getRecordsHref(range, { title: 'Revenue', account: 'paid', amount: 'netMinor' })}
+        href={getRevenueHref(range)}
       />
       <FigureRow
         label="Expenses"
         amountMinor={negateAmount(profitAndLoss.expensesMinor)}
-        href={getExpensesHref('Expenses')}
+        href={getExpensesHref(range)}
       />
       {showsCategories &&
         profitAndLoss.expenses.map(({ category, netMinor }) => (
@@ -45,7 +38,7 @@ export function ProfitRows({ range, profitAndLoss, showsCategories }: ProfitRows
             variant="detail"
             label={CATEGORY_LABELS[category]}
             amountMinor={negateAmount(netMinor)}
-            href={getExpensesHref(CATEGORY_LABELS[category], [category])}
+            href={getExpensesHref(range, category)}
           />
         ))}
       <FigureRow
