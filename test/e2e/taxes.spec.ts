@@ -49,7 +49,7 @@ test('acceptance 8: the reserve adds corporate tax on the annualised profit to t
 
   await page.getByRole('tab', { name: 'More' }).click();
   await getButtonContaining(page, 'Purchases and receipts').click();
-  await getButton(page, 'Add expense').click();
+  await getButton(page, 'New expense').click();
   await fillFields(page, { Vendor: 'Timber yard', Total: '238' });
   await getButton(page, 'Save').click();
   await getButton(page, 'Back').click();

@@ -38,8 +38,8 @@ export function TaxPaymentsScreen(): ReactNode {
           isCompact
           variant="secondary"
           icon="add"
-          label="Add"
-          aria-label="Add tax payment"
+          label="New"
+          aria-label="New tax payment"
           onPress={openNewPayment}
         />
       }
