@@ -5,10 +5,10 @@ import {
   type SQLiteDatabase,
 } from 'expo-sqlite';
 
-import { RuleError } from '@/domain/errors';
 import { createSqlDriver } from '@/services/device/sql-driver';
 
 import { setFailure, throwIfFailing } from './failures';
+import { acquireTabLock } from './tab-lock';
 
 import type { Keyring } from '@/services/device/keyring';
 import type { DatabaseFile } from '@/services/services';
@@ -16,23 +16,6 @@ import type { SqlDriver } from '@/storage/driver';
 
 const DATABASE_NAME = 'billwren.db';
 const BACKUP_NAME = 'billwren-backup.db';
-// After a reload, the previous page can hold the lock for a moment.
-const TAB_LOCK_TIMEOUT_MS = 3000;
-
-/** Holds a lock until the tab closes, since a browser opens the file in one tab at a time. */
-function acquireTabLock(): Promise<void> {
-  return new Promise((resolve, reject) => {
-    navigator.locks
-      .request(DATABASE_NAME, { signal: AbortSignal.timeout(TAB_LOCK_TIMEOUT_MS) }, () => {
-        resolve();
-        return new Promise(() => undefined);
-      })
-      .catch(() => {
-        const message = 'Billwren is open in another tab. Close that tab, then try again.';
-        reject(new RuleError('database_in_use', message));
-      });
-  });
-}
 
 function addCommitFailure(driver: SqlDriver): SqlDriver {
   return {
