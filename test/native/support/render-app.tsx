@@ -16,7 +16,8 @@ jest.mock('@/start', () => ({ start: jest.fn() }));
 jest.mock('@/services/device/print-fonts', () => ({ printFonts: { loadFont: async () => '' } }));
 configure({ asyncUtilTimeout: 20_000 });
 
-const IDLE_INTERVAL_MS = 20;
+const IDLE_INTERVAL_MS = 10;
+const IDLE_INTERVAL_COUNT = 4;
 const [productionServices] = start.mock.lastCall;
 
 export const routeContext = getMockContext('src/app');
@@ -41,12 +42,17 @@ export async function openLifecycle(databaseBytes, overrides = {}) {
   return lifecycle;
 }
 
-/** Resolves once an interval passes in which React commits nothing. */
+/**
+ * Resolves after IDLE_INTERVAL_COUNT consecutive intervals without a React commit. One is not
+ * enough: on a busy machine it can end before React Query's own timer has fired.
+ */
 async function waitUntilIdle(onCommit) {
-  do {
+  let idleCount = 0;
+  while (idleCount < IDLE_INTERVAL_COUNT) {
     onCommit.mockClear();
     await act(() => new Promise((resolve) => setTimeout(resolve, IDLE_INTERVAL_MS)));
-  } while (onCommit.mock.calls.length > 0);
+    idleCount = onCommit.mock.calls.length === 0 ? idleCount + 1 : 0;
+  }
 }
 
 export async function renderApp(lifecycle, location = '/') {
