@@ -58,7 +58,7 @@ function buildFrameStyles({ title, language, style }: PageContent): string {
     body {
       box-sizing: content-box; width: ${width}pt;
       font: 9pt/1.5 var(--font-family); font-variant-ligatures: none;
-      color: var(--ink); overflow-wrap: anywhere;
+      color: var(--ink); overflow-wrap: anywhere; text-rendering: geometricPrecision;
     }
     .page { position: relative; padding: 0 var(--inset); }
     h1, h2, h3, th, strong { font-size: inherit; font-weight: 600; }
