@@ -1,4 +1,5 @@
 import { sql } from 'drizzle-orm';
+import { router } from 'expo-router';
 
 import { saveRecordsByEntity, type RecordsByEntity } from './seed';
 import { setBiometrics } from './stand-ins/biometrics';
@@ -23,6 +24,7 @@ export function installConsoleControls({ bootStore, eraseLocalData }: Lifecycle)
     setBiometrics,
     eraseLocalData,
     getRuntime,
+    router,
     getBootStatus: () => bootStore.getState().status,
     saveRecords: (records: RecordsByEntity) =>
       getRuntime().store.write((tx) => saveRecordsByEntity(tx, records)),
