@@ -31,7 +31,7 @@ function normaliseInput(text: string): string {
     .replace(/[\u2010-\u2015\u2212]/g, '-')
     .replace(/\u2019/g, "'")
     .replace(/\s+/g, ' ')
-    .replace(/(\d)[.,]--?(?!\d)/, '$1') // "12,-" is a whole amount.
+    .replace(/(\d[.,])--?(?!\d)/, (_match, integerEnd) => `${integerEnd}0`) // "12,-" is a whole amount.
     .trim();
 }
 

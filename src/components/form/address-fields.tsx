@@ -1,3 +1,5 @@
+import { CONTROL_HEIGHT } from '@/theme/metrics';
+
 import { Columns } from '../columns';
 import { COUNTRY_OPTIONS } from './region-options';
 import { SelectField } from './select-field';
@@ -10,12 +12,14 @@ import type { Control, Path } from 'react-hook-form';
 interface AddressFieldsProps<Values extends { address: Address }, Output> {
   control: Control<Values, unknown, Output>;
   hasCountry?: boolean;
+  onCountryChange?(country: string): void;
 }
 
 /** Edits the form's `address` value. */
 export function AddressFields<Values extends { address: Address }, Output>({
   control,
   hasCountry = true,
+  onCountryChange,
 }: AddressFieldsProps<Values, Output>): ReactNode {
   function getPath(key: keyof Address): Path<Values> {
     return `address.${key}` as Path<Values>;
@@ -23,7 +27,14 @@ export function AddressFields<Values extends { address: Address }, Output>({
 
   return (
     <>
-      <TextField control={control} name={getPath('street')} label="Street" kind="name" />
+      <TextField
+        multiline
+        control={control}
+        name={getPath('street')}
+        label="Street"
+        kind="name"
+        style={{ minHeight: CONTROL_HEIGHT }}
+      />
       <Columns>
         <TextField control={control} name={getPath('postcode')} label="Postcode" kind="code" />
         <TextField control={control} name={getPath('city')} label="City" kind="name" />
@@ -34,6 +45,7 @@ export function AddressFields<Values extends { address: Address }, Output>({
           name={getPath('country')}
           label="Country"
           options={COUNTRY_OPTIONS}
+          onChange={onCountryChange}
         />
       )}
     </>

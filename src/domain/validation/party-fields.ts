@@ -16,6 +16,6 @@ export function createPartyFields(nameRequiredMessage: string) {
     email: createEmailField(),
     phone: createTextField(),
     taxId: createTextField(),
-    vatId: createTextField(),
+    vatId: createTextField().toUpperCase(),
   });
 }
