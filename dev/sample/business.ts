@@ -12,6 +12,7 @@ export const PROFILE: Profile = {
   taxId: '30/123/45678',
   vatId: 'DE123456789',
   printsTaxId: true,
+  accountHolder: '',
   iban: 'DE89370400440532013000',
   bic: 'COBADEFFXXX',
   paymentDetails: '',

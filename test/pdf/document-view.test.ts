@@ -147,6 +147,13 @@ describe('payment request', () => {
     expect(payment.qrPayload).toContain('\nEUR19.00\n');
   });
 
+  test('the account holder replaces the business name as the payee', () => {
+    const { payment } = buildView({ seller: { accountHolder: 'Jördis Weiß' } });
+
+    expect(formatEntries(payment.bankDetails)).toContain('Account holder: Jördis Weiß');
+    expect(payment.qrPayload).toContain('\nJördis Weiß\n');
+  });
+
   test('a fully prepaid invoice has none', () => {
     expect(buildView({ snapshot: { prepaidMinor: 11_900 } }).payment).toBeNull();
   });

@@ -14,6 +14,7 @@ export function buildProfile(overrides = {}) {
     taxId: '30/123/45678',
     vatId: 'DE123456789',
     printsTaxId: true,
+    accountHolder: '',
     iban: 'DE89370400440532013000',
     bic: '',
     paymentDetails: '',

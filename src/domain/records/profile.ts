@@ -17,6 +17,8 @@ export const PROFILE_ID = 'profile';
 /** The business as documents print it. */
 export const sellerSchema = partySchema.extend({
   printsTaxId: z.boolean(),
+  /** Empty when the account is in the name of the business. */
+  accountHolder: textSchema,
   iban: textSchema,
   bic: textSchema,
   paymentDetails: textSchema,

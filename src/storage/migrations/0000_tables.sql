@@ -77,6 +77,7 @@ CREATE TABLE `profiles` (
 	`tax_id` text NOT NULL,
 	`vat_id` text NOT NULL,
 	`prints_tax_id` integer NOT NULL,
+	`account_holder` text NOT NULL,
 	`iban` text NOT NULL,
 	`bic` text NOT NULL,
 	`payment_details` text NOT NULL,

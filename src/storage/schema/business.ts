@@ -9,6 +9,7 @@ export const profiles = sqliteTable('profiles', {
   id: text().$type<Profile['id']>().primaryKey(),
   ...partyColumns,
   printsTaxId: integer({ mode: 'boolean' }).notNull(),
+  accountHolder: text().notNull(),
   iban: text().notNull(),
   bic: text().notNull(),
   paymentDetails: text().notNull(),

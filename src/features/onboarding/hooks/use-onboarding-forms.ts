@@ -49,6 +49,7 @@ export function useOnboardingForms(): OnboardingForms {
     taxId: '',
     vatId: '',
     printsTaxId: getCountry(country).printsTaxId,
+    accountHolder: '',
     iban: '',
     bic: '',
     paymentDetails: '',

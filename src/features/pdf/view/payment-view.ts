@@ -25,7 +25,8 @@ export function buildPaymentView(
   const amountMinor = getAmountDue(document);
   if ((type !== 'invoice' && type !== 'reminder') || amountMinor <= 0) return null;
 
-  const { name, iban, bic, paymentDetails } = snapshot.seller;
+  const { accountHolder, iban, bic, paymentDetails } = snapshot.seller;
+  const name = accountHolder || snapshot.seller.name;
   const reference = reminder && snapshot.source ? snapshot.source.number : document.number;
   return {
     request: wording.requestPayment(formatMoney(amountMinor), dueDate && formatDate(dueDate)),

@@ -13,8 +13,9 @@ import { bankFormSchema } from '../validation/bank-form';
 import type { ReactNode } from 'react';
 
 export function BankScreen(): ReactNode {
-  const { iban, bic, paymentDetails } = useProfile();
+  const { name, accountHolder, iban, bic, paymentDetails } = useProfile();
   const form = useZodForm(bankFormSchema, {
+    accountHolder,
     iban: friendlyFormatIBAN(iban) ?? '',
     bic,
     paymentDetails,
@@ -30,6 +31,14 @@ export function BankScreen(): ReactNode {
         label="BIC"
         kind="code"
         hint="Clients abroad may need it."
+      />
+      <TextField
+        control={form.control}
+        name="accountHolder"
+        label="Account holder"
+        kind="name"
+        placeholder={name}
+        hint="As your bank has it. A client’s bank warns them if the name does not match."
       />
       <PaymentDetailsField />
     </SettingsForm>

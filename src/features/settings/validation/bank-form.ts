@@ -21,6 +21,7 @@ function describeIbanError(iban: string): string {
 }
 
 export const bankFormSchema = z.object({
+  accountHolder: createTextField(),
   iban: z
     .string()
     .overwrite((text) => normaliseCode(text).replace(/^IBAN/, ''))
