@@ -1,5 +1,6 @@
 import { describe, expect, test } from 'vitest';
 
+import { redateDraft } from '@/domain/documents/drafts';
 import {
   cancelAndReissueInvoice,
   cancelInvoice,
@@ -8,12 +9,7 @@ import {
   createDeliveryNote,
   duplicateDocument,
 } from '@/features/documents/repositories/derived-drafts';
-import {
-  applyClientDefaults,
-  buildNewDraft,
-  deleteDraft,
-  saveDraft,
-} from '@/features/documents/repositories/drafts';
+import { buildNewDraft, deleteDraft, saveDraft } from '@/features/documents/repositories/drafts';
 import { findLastExchangeRate } from '@/features/documents/repositories/exchange-rates';
 import { finaliseDraft } from '@/features/documents/repositories/finalisation';
 
@@ -24,6 +20,13 @@ function startDraft(app, overrides = {}) {
   const identity = { id: 'new', type: 'invoice', now: app.clock.getNow() };
   return app.runQuery(buildNewDraft, { ...identity, ...overrides });
 }
+
+test('a redated draft keeps its payment term', () => {
+  expect(redateDraft({ issueDate: '2026-12-29', dueDate: '2027-01-12' }, '2027-01-08')).toEqual({
+    issueDate: '2027-01-08',
+    dueDate: '2027-01-22',
+  });
+});
 
 describe('defaults', () => {
   test.each([
@@ -39,7 +42,7 @@ describe('defaults', () => {
   test('the defaults of a client override those of the profile', async () => {
     const defaults = { language: 'de', currency: 'CHF', taxTreatment: 'outside_scope' };
     const app = await openInvoicingStore({ client: { ...defaults, paymentTermDays: 0 } });
-    const draft = await app.runQuery(applyClientDefaults, await startDraft(app), app.client.id);
+    const draft = await startDraft(app, { clientId: app.client.id });
 
     expect(draft).toMatchObject({ ...defaults, dueDate: '2027-01-07' });
   });
@@ -53,11 +56,20 @@ describe('defaults', () => {
     expect((await startDraft(app, { clientId: app.client.id })).taxTreatment).toBe('exempt');
   });
 
-  test('a client with another currency clears the exchange rate', async () => {
-    const app = await openInvoicingStore({ client: { currency: 'CHF' } });
+  test('a duplicate of a draft keeps its exchange rate', async () => {
+    const app = await openInvoicingStore();
     const draft = app.buildClientDraft({ currency: 'USD', exchangeRate: '0.9' });
+    await app.runCommand(saveDraft, draft);
 
-    expect((await app.runQuery(applyClientDefaults, draft, app.client.id)).exchangeRate).toBeNull();
+    expect((await app.runCommand(duplicateDocument, draft.id)).exchangeRate).toBe('0.9');
+  });
+
+  test('an issued line loses its link to the home price', async () => {
+    const app = await openInvoicingStore();
+    const lines = [buildLine({ homePriceE4: 900_000 })];
+    const invoice = await app.issueDocument({ currency: 'USD', exchangeRate: '0.9', lines });
+
+    expect(invoice.lines[0]).not.toHaveProperty('homePriceE4');
   });
 
   test('a duplicate starts at the last rate of its currency', async () => {

@@ -72,6 +72,14 @@ test('Finalise shows a missing price and a missing client at their fields', asyn
   await expect(page.getByText('Choose a client.', { exact: true })).toBeInViewport();
 });
 
+test('Finalise shows that a draft has no lines', async ({ app, page }) => {
+  const client = buildClient();
+  await app.open({ path: `/edit-document?clientId=${client.id}`, records: { client: [client] } });
+  await getButton(page, 'Finalise').click();
+
+  await expect(page.getByText('Add at least one line.')).toBeInViewport();
+});
+
 test('a typed line is saved to the catalog and suggested for the next line', async ({
   app,
   page,

@@ -60,3 +60,9 @@ test('a delivery note needs no price', () => {
 test('a line with neither description nor price is not saved', () => {
   expect(editDraft(buildDraft(), { description: ' ', unitPrice: '' }).lines).toEqual([]);
 });
+
+test('a catalog price that waits for the exchange rate survives reopening', () => {
+  const draft = buildDraft({ currency: 'USD' });
+  const savedDraft = editDraft(draft, { unitPrice: '', homePriceE4: 950_000 });
+  expect(listLineValues(savedDraft, FORMAT)[0].homePriceE4).toBe(950_000);
+});

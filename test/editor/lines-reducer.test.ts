@@ -71,3 +71,22 @@ test('undoing a removal restores the line at its index', () => {
   );
   expect(lines.map((line) => line.id)).toEqual(['a', 'b']);
 });
+
+const TO_DOLLAR = { type: 'convert_prices', format: DOLLAR, previousCurrency: 'EUR' };
+const TO_EURO = { type: 'convert_prices', format: EURO, previousCurrency: 'USD' };
+
+test('a line restored after a change of currency has the converted price', () => {
+  const lines = applyActions(addItem('a'), { type: 'remove', lineId: 'a' }, TO_DOLLAR, {
+    type: 'undo_removal',
+  });
+  expect(lines[0].unitPrice).toBe('75.56');
+});
+
+test.each([
+  ['a typed price', [editPrice('a', '80'), TO_DOLLAR], 'EUR'],
+  ['catalog prices only', [TO_DOLLAR], undefined],
+  ['a return to the first currency', [editPrice('a', '80'), TO_DOLLAR, TO_EURO], undefined],
+])('the unconverted currency after a change with %s', (_name, actions, expected) => {
+  const state = [addItem('a'), ...actions].reduce(reduceLines, { lines: [], expandedLineId: null });
+  expect(state.unconvertedCurrency).toBe(expected);
+});

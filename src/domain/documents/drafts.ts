@@ -1,4 +1,4 @@
-import { addDaysToDate, toLocalDate, type IsoDate } from '../dates';
+import { addDaysToDate, countDaysBetween, toLocalDate, type IsoDate } from '../dates';
 import { resolveTaxTreatment } from './tax-treatment';
 import { calculateTotals, type LineAmounts } from './totals';
 
@@ -45,6 +45,16 @@ function getDefaultDueDate(
   return type === 'reminder' ? addDaysToDate(issueDate, REMINDER_TERM_DAYS) : null;
 }
 
+/** Returns `draft` issued on `issueDate`, with as many days until its due date as before. */
+export function redateDraft<Draft extends Pick<Document, 'issueDate' | 'dueDate'>>(
+  draft: Draft,
+  issueDate: IsoDate,
+): Draft {
+  const dueDate =
+    draft.dueDate && addDaysToDate(issueDate, countDaysBetween(draft.issueDate, draft.dueDate));
+  return { ...draft, issueDate, dueDate };
+}
+
 /** Returns the fields that `client` determines, each falling back to `profile`. */
 export function getClientDefaults(
   draft: Pick<Document, 'type' | 'issueDate'>,
@@ -57,6 +67,30 @@ export function getClientDefaults(
     currency: client?.currency ?? profile.currency,
     taxTreatment: resolveTaxTreatment(profile.taxMode, client?.taxTreatment ?? null),
     dueDate: getDefaultDueDate(draft, client?.paymentTermDays ?? profile.paymentTermDays),
+  };
+}
+
+/**
+ * Returns the fields of `draft` after `client` replaces `previousClient`. Choices made
+ * before the first client are kept unless that client has a default of their own. Language,
+ * currency and tax treatment chosen for one client are never passed on to another.
+ */
+export function getFieldsForClient(
+  draft: ClientDefaults & Pick<Document, 'type' | 'issueDate'>,
+  profile: Profile,
+  { client, previousClient }: { client: Client; previousClient: Client | null },
+): ClientDefaults {
+  const defaults = getClientDefaults(draft, profile, client);
+  const hasSameTerm =
+    defaults.dueDate === getClientDefaults(draft, profile, previousClient).dueDate;
+  const dueDate = hasSameTerm ? draft.dueDate : defaults.dueDate;
+  if (draft.clientId !== null) return { ...defaults, dueDate };
+  return {
+    clientId: client.id,
+    language: client.language ?? draft.language,
+    currency: client.currency ?? draft.currency,
+    taxTreatment: resolveTaxTreatment(profile.taxMode, client.taxTreatment ?? draft.taxTreatment),
+    dueDate,
   };
 }
 

@@ -25,11 +25,17 @@ function removePrices(input: DraftInput, homeCurrency: string): DraftInput {
   return { ...input, lines, currency: homeCurrency, dueDate: null };
 }
 
+/** Issued prices are final, so copies of them must not follow a later exchange rate. */
+function removeHomePrices(input: DraftInput): DraftInput {
+  return { ...input, lines: input.lines.map(({ homePriceE4: _homePriceE4, ...line }) => line) };
+}
+
 /** Returns the content with which `input` is issued. */
 export function prepareContent(input: DraftInput, profile: Profile): Document {
   const isDeliveryNote = input.type === 'delivery_note';
+  const content = removeHomePrices(input);
   const draft = normaliseDraft(
-    isDeliveryNote ? removePrices(input, profile.currency) : input,
+    isDeliveryNote ? removePrices(content, profile.currency) : content,
     profile,
   );
   const needsSupplyDate =

@@ -25,6 +25,8 @@ export const lineSchema = z.object({
   unit: textSchema,
   quantityE4: z.int(),
   unitPriceE4: z.int(),
+  /** On a draft in a foreign currency, the catalog price that `unitPriceE4` is converted from. */
+  homePriceE4: z.int().optional(),
   /** The nominal rate. It is charged only under the standard tax treatment. */
   vatRateE3: percentSchema,
   discountE3: percentSchema,

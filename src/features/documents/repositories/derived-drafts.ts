@@ -1,11 +1,11 @@
 import { buildEmptyDraft } from '@/domain/documents/drafts';
+import { isFinalised, type Document } from '@/domain/records/document';
 import { getProfile, getRecord } from '@/storage/records';
 
 import { getSummaryForAction } from './document-lookup';
 import { findDraftClient, saveDraft } from './drafts';
 import { findLastExchangeRate } from './exchange-rates';
 
-import type { Document } from '@/domain/records/document';
 import type { Transaction } from '@/storage/transaction';
 
 /** Saves a draft with the client, lines and texts of `original`, today's dates and `overrides`. */
@@ -25,7 +25,7 @@ async function saveCopy(
     notes: original.notes,
     language: original.language,
     currency: original.currency,
-    exchangeRate: lastRate?.rate ?? null,
+    exchangeRate: isFinalised(original) ? (lastRate?.rate ?? null) : original.exchangeRate,
     // A business that has since left exempt mode must charge VAT on new work.
     taxTreatment: original.snapshot?.isSellerExempt ? defaults.taxTreatment : original.taxTreatment,
     lines: original.lines.map((line) => ({ ...line, id: tx.createId() })),

@@ -3,7 +3,6 @@ import { eq, or } from 'drizzle-orm';
 import { assertDraftWithinLimits } from '@/domain/documents/draft-validation';
 import {
   buildEmptyDraft,
-  getClientDefaults,
   normaliseDraft,
   type DraftIdentity,
   type DraftInput,
@@ -60,18 +59,6 @@ export async function buildNewDraft(
 ): Promise<Document> {
   const profile = await getProfile(db);
   return buildEmptyDraft(identity, profile, await findDraftClient(db, clientId));
-}
-
-/** Returns `input` with the client's language, currency, term and tax treatment. Saves nothing. */
-export async function applyClientDefaults(
-  db: Database,
-  input: DraftInput,
-  clientId: string,
-): Promise<Document> {
-  const profile = await getProfile(db);
-  const defaults = getClientDefaults(input, profile, await findDraftClient(db, clientId));
-  const exchangeRate = defaults.currency === input.currency ? input.exchangeRate : null;
-  return normaliseDraft({ ...input, ...defaults, exchangeRate }, profile);
 }
 
 /** Saves `input` however incomplete it is, with recalculated amounts. */

@@ -7,7 +7,7 @@ import { VStack } from '@/components/flex';
 import { PickerField } from '@/components/form/picker-field';
 import { SearchField } from '@/components/search-field';
 import { Sheet } from '@/components/sheet';
-import { getClientDefaults } from '@/domain/documents/drafts';
+import { getFieldsForClient } from '@/domain/documents/drafts';
 import { ClientList } from '@/features/clients/components/client-list';
 import { NewClientSheet } from '@/features/clients/components/new-client-sheet';
 import { useProfile } from '@/providers/profile-context';
@@ -63,17 +63,16 @@ export function ClientSection({
     fieldState: { error },
   } = useController({ control: form.control, name: 'clientId' });
 
-  /** Applies only the defaults that differ between the clients, so other edits are kept. */
   function selectClient(client: Client): void {
-    const previousDefaults = getClientDefaults(form.getValues(), profile, selectedClient);
-    const defaults = getClientDefaults(form.getValues(), profile, client);
-    const previousCurrency = form.getValues('currency');
-    for (const field of CLIENT_DEFAULT_FIELDS) {
-      if (defaults[field] !== previousDefaults[field]) form.setValue(field, defaults[field]);
-    }
-    if (form.getValues('currency') !== previousCurrency) form.setValue('exchangeRate', '');
-    setClientId(client.id);
     setSheet(null);
+    if (client.id === clientId) return;
+    const fields = getFieldsForClient(form.getValues(), profile, {
+      client,
+      previousClient: selectedClient,
+    });
+    if (fields.currency !== form.getValues('currency')) form.setValue('exchangeRate', '');
+    for (const field of CLIENT_DEFAULT_FIELDS) form.setValue(field, fields[field]);
+    setClientId(client.id);
   }
 
   return (

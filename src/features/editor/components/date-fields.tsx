@@ -1,17 +1,16 @@
 import { Columns } from '@/components/columns';
 import { DateField } from '@/components/form/date-field';
-import { addDaysToDate, countDaysBetween, type IsoDate } from '@/domain/dates';
+import { redateDraft } from '@/domain/documents/drafts';
 
 import type { DraftForm } from '../hooks/use-draft-form';
+import type { IsoDate } from '@/domain/dates';
 import type { ReactNode } from 'react';
 
 export function DateFields({ form, header }: Pick<DraftForm, 'form' | 'header'>): ReactNode {
-  const { type, issueDate, dueDate } = header;
+  const { type, issueDate } = header;
 
-  /** Keeps the number of days between the two dates. */
   function shiftDueDate(nextIssueDate: IsoDate | null): void {
-    if (nextIssueDate === null || dueDate === null) return;
-    form.setValue('dueDate', addDaysToDate(nextIssueDate, countDaysBetween(issueDate, dueDate)));
+    if (nextIssueDate) form.setValue('dueDate', redateDraft(header, nextIssueDate).dueDate);
   }
 
   return (

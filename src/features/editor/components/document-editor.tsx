@@ -80,14 +80,12 @@ export function DocumentEditor({ data }: { data: EditorData }): ReactNode {
 
   const typeName = DOCUMENT_TYPE_LABELS[header.type].toLowerCase();
   const { hasPrices, currency, homeCurrency } = lines.settings;
-  const isSaved = autosave.error === null;
+  const saveStatus = autosave.error === null ? 'Saved as you type' : undefined;
 
   return (
     <Screen
       title={`${data.isStored ? 'Draft' : 'New'} ${typeName}`}
-      subtitle={[sourceNumber && `From ${sourceNumber}`, isSaved && 'Saved as you type']
-        .filter(Boolean)
-        .join(' · ')}
+      subtitle={sourceNumber === null ? saveStatus : `From ${sourceNumber}`}
       actions={<Button label="Preview" isCompact variant="text" onPress={openPreview} />}
       toolbar={
         autosave.error !== null && (
@@ -119,12 +117,7 @@ export function DocumentEditor({ data }: { data: EditorData }): ReactNode {
           currency={currency}
         />
       )}
-      <LinesSection
-        lines={lines}
-        mostUsedItems={data.mostUsedItems}
-        refusal={linesRefusal}
-        isRefusalCurrent={linesRefusal?.input === input}
-      />
+      <LinesSection lines={lines} mostUsedItems={data.mostUsedItems} refusal={linesRefusal} />
       <DateFields form={form} header={header} />
       <TextField
         control={form.control}

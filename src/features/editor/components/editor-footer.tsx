@@ -5,6 +5,7 @@ import { Button } from '@/components/button';
 import { Columns } from '@/components/columns';
 import { VStack } from '@/components/flex';
 import { getTaxLabel } from '@/domain/countries';
+import { describeUntaxedTreatment } from '@/domain/documents/tax-treatment';
 import { sumLineAmounts } from '@/domain/documents/totals';
 import { useProfile } from '@/providers/profile-context';
 import { useFormatter } from '@/providers/use-formatter';
@@ -19,9 +20,9 @@ interface EditorFooterProps {
 }
 
 export function EditorFooter({ lines, onSave, onFinalise }: EditorFooterProps): ReactNode {
-  const { currency, hasPrices } = lines.settings;
+  const { currency, hasPrices, taxTreatment } = lines.settings;
   const { formatMoney } = useFormatter();
-  const taxLabel = getTaxLabel(useProfile().address.country, 'start');
+  const { country } = useProfile().address;
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const { netMinor, vatMinor, grossMinor } = sumLineAmounts(
     lines.parsedLines.map(({ line }) => line),
@@ -30,17 +31,26 @@ export function EditorFooter({ lines, onSave, onFinalise }: EditorFooterProps): 
     <>
       {hasPrices && (
         <VStack gap="none">
-          {!isKeyboardVisible && (
+          {taxTreatment === 'standard' && !isKeyboardVisible && (
             <>
               <AmountRow variant="detail" label="Net" value={formatMoney(netMinor, currency)} />
               <AmountRow
                 variant="detail"
-                label={taxLabel}
+                label={getTaxLabel(country)}
                 value={formatMoney(vatMinor, currency)}
               />
             </>
           )}
-          <AmountRow variant="total" label="Total" value={formatMoney(grossMinor, currency)} />
+          <AmountRow
+            variant="total"
+            label="Total"
+            hint={
+              taxTreatment === 'standard'
+                ? undefined
+                : describeUntaxedTreatment(taxTreatment, country)
+            }
+            value={formatMoney(grossMinor, currency)}
+          />
         </VStack>
       )}
       <Columns minWidth={70}>

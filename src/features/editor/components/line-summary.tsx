@@ -6,7 +6,9 @@ import { IconButton } from '@/components/icon-button';
 import { Input } from '@/components/input';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
+import { getTaxLabel } from '@/domain/countries';
 import { ONE_E4 } from '@/domain/decimal';
+import { useProfile } from '@/providers/profile-context';
 import { useFormatter } from '@/providers/use-formatter';
 import { spacing } from '@/theme/metrics';
 
@@ -22,13 +24,14 @@ function describePricing(
   line: Line,
   settings: LineSettings,
   { formatPercent, formatUnitPrice }: Formatter,
+  taxLabel: string,
 ): string {
   if (!settings.hasPrices) return line.unit;
   const price = formatUnitPrice(line.unitPriceE4, settings.currency);
   return [
     line.unit ? `${price} / ${line.unit}` : price,
     line.discountE3 > 0 && `${formatPercent(line.discountE3)} off`,
-    isLineFieldVisible('vatRate', settings) && `+${formatPercent(line.vatRateE3)}`,
+    isLineFieldVisible('vatRate', settings) && `${formatPercent(line.vatRateE3)}\u00a0${taxLabel}`,
   ]
     .filter(Boolean)
     .join(' · ');
@@ -101,8 +104,9 @@ export function LineSummary(props: LineSummaryProps): ReactNode {
     dispatch,
   } = props;
   const formatter = useFormatter();
+  const taxLabel = getTaxLabel(useProfile().address.country, 'middle');
   const [error] = Object.values(errors);
-  const detail = error ?? describePricing(line, settings, formatter);
+  const detail = error ?? describePricing(line, settings, formatter, taxLabel);
   return (
     <Card isFlush style={styles.card}>
       <Touchable
@@ -130,9 +134,15 @@ export function LineSummary(props: LineSummaryProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center' },
+  card: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+  },
   texts: {
-    flex: 1,
+    flexGrow: 1,
+    flexBasis: 140,
     minHeight: 64,
     justifyContent: 'center',
     paddingVertical: spacing.md,

@@ -26,17 +26,10 @@ interface LinesSectionProps {
   lines: LinesControl;
   mostUsedItems: CatalogItem[];
   refusal: LinesRefusal | null;
-  /** False once the draft has changed since `refusal`. */
-  isRefusalCurrent: boolean;
 }
 
-export function LinesSection({
-  lines,
-  mostUsedItems,
-  refusal,
-  isRefusalCurrent,
-}: LinesSectionProps): ReactNode {
-  const { parsedLines, expandedLineId, removal, settings, dispatch } = lines;
+export function LinesSection({ lines, mostUsedItems, refusal }: LinesSectionProps): ReactNode {
+  const { parsedLines, expandedLineId, removal, unconvertedCurrency, settings, dispatch } = lines;
   const { createId } = useRuntime().cryptography;
   const { defaultVatRateE3 } = useProfile();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
@@ -61,11 +54,18 @@ export function LinesSection({
 
   return (
     <Section title="Items">
-      {isRefusalCurrent && refusal?.message ? (
+      {refusal?.message && refusal.lineValues === lines.lineValues ? (
         <ScrollTarget request={refusal}>
           <Banner tone="danger" message={refusal.message} />
         </ScrollTarget>
       ) : null}
+      {settings.hasPrices && unconvertedCurrency !== undefined && (
+        <Banner
+          tone="warning"
+          title="Check the prices"
+          message={`The currency is now ${settings.currency}. Prices typed or copied in ${unconvertedCurrency} were not converted.`}
+        />
+      )}
       <ItemChips items={mostUsedItems} onPick={addItem} />
       {parsedLines.map((parsedLine, index) => (
         <LineCard

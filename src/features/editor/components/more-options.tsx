@@ -47,17 +47,19 @@ interface MoreOptionsProps extends Pick<DraftForm, 'form' | 'header'> {
 export function MoreOptions({ form, header, client }: MoreOptionsProps): ReactNode {
   const { control } = form;
   const { errors } = useFormState({ control });
-  const error =
-    errors.taxTreatment ??
-    errors.currency ??
-    errors.supplyEndDate ??
-    errors.clientReference ??
-    null;
+  const detailsError = errors.supplyEndDate ?? errors.clientReference ?? null;
+  const taxError = errors.taxTreatment ?? errors.currency ?? null;
   const [isExpanded, setIsExpanded] = useState(false);
-  if (error !== null && !isExpanded) setIsExpanded(true);
+  const [scrollRequest, setScrollRequest] = useState<object | null>(null);
+  if ((detailsError || taxError) && !isExpanded) setIsExpanded(true);
+
+  function toggleOptions(): void {
+    setScrollRequest(isExpanded ? null : {});
+    setIsExpanded(!isExpanded);
+  }
 
   return (
-    <ScrollTarget request={error}>
+    <ScrollTarget request={scrollRequest}>
       <VStack gap="lg">
         <Card isFlush>
           <Row
@@ -68,55 +70,59 @@ export function MoreOptions({ form, header, client }: MoreOptionsProps): ReactNo
             trailing={
               <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={18} color="muted" />
             }
-            onPress={() => setIsExpanded(!isExpanded)}
+            onPress={toggleOptions}
           />
         </Card>
-        {isExpanded && hasPrices(header.type) && (
-          <>
-            <TaxFields form={form} taxTreatment={header.taxTreatment} client={client} />
-            <SelectField
-              control={control}
-              name="currency"
-              label="Currency"
-              options={CURRENCY_OPTIONS}
-              onChange={(currency) => {
-                if (currency !== header.currency) form.setValue('exchangeRate', '');
-              }}
-            />
-          </>
-        )}
         {isExpanded && (
-          <>
-            <Columns minWidth={150}>
-              <DateField
+          <ScrollTarget request={detailsError}>
+            <VStack gap="lg">
+              <Columns minWidth={150}>
+                <DateField
+                  control={control}
+                  name="supplyDate"
+                  label="Supply date"
+                  placeholder={header.type === 'estimate' ? 'None' : 'Issue date'}
+                  isClearable
+                />
+                <DateField
+                  control={control}
+                  name="supplyEndDate"
+                  label="Supplied until"
+                  placeholder="Same day"
+                  minDate={header.supplyDate ?? header.issueDate}
+                  isClearable
+                />
+              </Columns>
+              <TextField
                 control={control}
-                name="supplyDate"
-                label="Supply date"
-                placeholder={header.type === 'estimate' ? 'None' : 'Issue date'}
-                isClearable
+                name="clientReference"
+                label="Client’s reference"
+                placeholder="Order or project number"
               />
-              <DateField
+              <SegmentedField
                 control={control}
-                name="supplyEndDate"
-                label="Supplied until"
-                placeholder="Same day"
-                minDate={header.supplyDate ?? header.issueDate}
-                isClearable
+                name="language"
+                label="Language"
+                options={LANGUAGE_OPTIONS}
               />
-            </Columns>
-            <TextField
-              control={control}
-              name="clientReference"
-              label="Client’s reference"
-              placeholder="Order or project number"
-            />
-            <SegmentedField
-              control={control}
-              name="language"
-              label="Language"
-              options={LANGUAGE_OPTIONS}
-            />
-          </>
+            </VStack>
+          </ScrollTarget>
+        )}
+        {isExpanded && hasPrices(header.type) && (
+          <ScrollTarget request={taxError}>
+            <VStack gap="lg">
+              <TaxFields form={form} taxTreatment={header.taxTreatment} client={client} />
+              <SelectField
+                control={control}
+                name="currency"
+                label="Currency"
+                options={CURRENCY_OPTIONS}
+                onChange={(currency) => {
+                  if (currency !== header.currency) form.setValue('exchangeRate', '');
+                }}
+              />
+            </VStack>
+          </ScrollTarget>
         )}
       </VStack>
     </ScrollTarget>

@@ -23,25 +23,26 @@ export interface Autosave {
 export function useAutosave(input: DraftInput): Autosave {
   const { store } = useRuntime();
   const [error, setError] = useState<unknown>(null);
-  const savedInputRef = useRef<DraftInput | null>(input);
+  // `input` is a new object on every render, so changes are detected by its content.
+  const inputJson = JSON.stringify(input);
+  const savedJsonRef = useRef<string | null>(inputJson);
   const isStoppedRef = useRef(false);
 
   async function saveNow(): Promise<void> {
     // Until this write settles, any input counts as changed.
-    savedInputRef.current = null;
+    savedJsonRef.current = null;
     await store
       .write((tx) => saveDraft(tx, input))
       .catch((saveError: unknown) => {
         setError(saveError);
         throw saveError;
       });
-    savedInputRef.current = input;
+    savedJsonRef.current = inputJson;
     setError(null);
   }
 
   async function saveChanges(): Promise<boolean> {
-    const isUnchanged = JSON.stringify(input) === JSON.stringify(savedInputRef.current);
-    if (isStoppedRef.current || isUnchanged) return true;
+    if (isStoppedRef.current || inputJson === savedJsonRef.current) return true;
     return saveNow().then(
       () => true,
       () => false,
@@ -53,7 +54,7 @@ export function useAutosave(input: DraftInput): Autosave {
   useEffect(() => {
     const timer = setTimeout(() => saveLatestChanges(), AUTOSAVE_DELAY_MS);
     return () => clearTimeout(timer);
-  }, [input]);
+  }, [inputJson]);
 
   useEffect(() => {
     const subscription = AppState.addEventListener('change', () => saveLatestChanges());

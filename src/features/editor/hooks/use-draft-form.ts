@@ -33,6 +33,7 @@ export type HeaderForm = UseFormReturn<HeaderValues>;
 export type LineSettings = LineContext & PriceFormat;
 
 export interface LinesControl extends Omit<LinesState, 'lines'> {
+  lineValues: LineValues[];
   parsedLines: ParsedLine[];
   settings: LineSettings;
   dispatch: Dispatch<LinesAction>;
@@ -86,11 +87,11 @@ export function useDraftForm(draft: Document): DraftForm {
   }));
 
   const settings = useLineSettings(header);
-  const conversionKey = `${settings.currency}:${settings.exchangeRate}`;
-  const [appliedConversionKey, setAppliedConversionKey] = useState(conversionKey);
-  if (conversionKey !== appliedConversionKey) {
-    setAppliedConversionKey(conversionKey);
-    dispatch({ type: 'convert_prices', format: settings });
+  const { currency, exchangeRate } = settings;
+  const [conversion, setConversion] = useState({ currency, exchangeRate });
+  if (currency !== conversion.currency || exchangeRate !== conversion.exchangeRate) {
+    setConversion({ currency, exchangeRate });
+    dispatch({ type: 'convert_prices', format: settings, previousCurrency: conversion.currency });
   }
 
   const parseLine = useLineParser(settings);
@@ -98,7 +99,7 @@ export function useDraftForm(draft: Document): DraftForm {
   return {
     form,
     header,
-    lines: { ...linesState, parsedLines, settings, dispatch },
+    lines: { ...linesState, lineValues: lines, parsedLines, settings, dispatch },
     input: toDraftInput(draft, { header, parsedLines }, homeFormat),
   };
 }

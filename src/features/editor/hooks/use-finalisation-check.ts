@@ -9,14 +9,15 @@ import { useFormatter } from '@/providers/use-formatter';
 import { parseExchangeRate, type HeaderValues } from '../validation/draft-values';
 
 import type { DraftForm } from './use-draft-form';
-import type { DraftInput } from '@/domain/documents/drafts';
+import type { LineValues } from '../validation/line-values';
 
 /** A refusal that concerns the lines. Each is a new object, so it is scrolled to each time. */
 export interface LinesRefusal {
   /** The first invalid line, or null when `message` concerns all lines. */
   lineId: string | null;
   message: string | null;
-  input: DraftInput;
+  /** The lines that were refused. `message` applies until they change. */
+  lineValues: LineValues[];
 }
 
 export interface FinalisationCheck {
@@ -41,7 +42,7 @@ export function useFinalisationCheck({ form, header, lines, input }: DraftForm):
 
   function showAtLines(lineId: string | null, message: string | null): false {
     if (lineId !== null) lines.dispatch({ type: 'expand', lineId });
-    setLinesRefusal({ lineId, message, input });
+    setLinesRefusal({ lineId, message, lineValues: lines.lineValues });
     return false;
   }
 

@@ -19,6 +19,8 @@ export interface LinesState {
   expandedLineId: string | null;
   /** The latest removal, while it can be undone. */
   removal?: { line: LineValues; index: number };
+  /** The currency that typed prices were in, when the draft has since changed to another. */
+  unconvertedCurrency?: string;
 }
 
 export type LinesAction =
@@ -31,7 +33,7 @@ export type LinesAction =
   | { type: 'move'; lineId: string; offset: 1 | -1 }
   | { type: 'remove'; lineId: string }
   | { type: 'undo_removal' }
-  | { type: 'convert_prices'; format: PriceFormat }
+  | { type: 'convert_prices'; format: PriceFormat; previousCurrency: string }
   | { type: 'expand'; lineId: string | null };
 
 /** A catalog price stays empty while the exchange rate is missing. */
@@ -39,6 +41,24 @@ function convertPrice(line: LineValues, format: PriceFormat): LineValues {
   if (line.homePriceE4 === null) return line;
   const unitPriceE4 = convertUnitPriceFromHome(line.homePriceE4, format);
   return { ...line, unitPrice: formatUnitPriceField(unitPriceE4, format) };
+}
+
+function convertPrices(
+  state: LinesState,
+  format: PriceFormat,
+  previousCurrency: string,
+): LinesState {
+  const hasTypedPrice = state.lines.some(
+    (line) => line.homePriceE4 === null && line.unitPrice !== '',
+  );
+  const typedCurrency = state.unconvertedCurrency ?? previousCurrency;
+  return {
+    ...state,
+    lines: state.lines.map((line) => convertPrice(line, format)),
+    removal: state.removal && { ...state.removal, line: convertPrice(state.removal.line, format) },
+    unconvertedCurrency:
+      hasTypedPrice && typedCurrency !== format.currency ? typedCurrency : undefined,
+  };
 }
 
 function buildItemLine(lineId: string, item: CatalogItem, format: PriceFormat): LineValues {
@@ -137,7 +157,7 @@ export function reduceLines(state: LinesState, action: LinesAction): LinesState 
       return removal ? insertLine(rest, removal.line, removal.index) : state;
     }
     case 'convert_prices':
-      return { ...state, lines: state.lines.map((line) => convertPrice(line, action.format)) };
+      return convertPrices(state, action.format, action.previousCurrency);
     case 'expand':
       return { ...state, expandedLineId: action.lineId };
   }

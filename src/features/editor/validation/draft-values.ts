@@ -61,7 +61,10 @@ export function listLineValues(draft: Document, homeFormat: FieldFormat): LineVa
     }
     const hasCatalogPrice =
       isInHomeCurrency && line.catalogItemId !== null && line.unitPriceE4 !== 0;
-    return { ...values, homePriceE4: hasCatalogPrice ? line.unitPriceE4 : null };
+    return {
+      ...values,
+      homePriceE4: hasCatalogPrice ? line.unitPriceE4 : (line.homePriceE4 ?? null),
+    };
   });
 }
 
@@ -78,11 +81,8 @@ export function toDraftInput(
 ): DraftInput {
   const unparsedInput: Record<string, string> = {};
   const exchangeRate = parseExchangeRate(header.exchangeRate, homeFormat.decimalMark).data ?? null;
-  if (
-    exchangeRate === null &&
-    header.exchangeRate !== '' &&
-    header.currency !== homeFormat.currency
-  ) {
+  const isInHomeCurrency = header.currency === homeFormat.currency;
+  if (exchangeRate === null && header.exchangeRate !== '' && !isInHomeCurrency) {
     unparsedInput.exchangeRate = sanitiseText(header.exchangeRate);
   }
 
@@ -99,7 +99,9 @@ export function toDraftInput(
     clientReference: sanitiseText(header.clientReference),
     notes: sanitiseText(header.notes),
     exchangeRate,
-    lines: filledLines.map(({ line }) => line),
+    lines: filledLines.map(({ line, values: { homePriceE4 } }) =>
+      isInHomeCurrency || homePriceE4 === null ? line : { ...line, homePriceE4 },
+    ),
     unparsedInput: Object.keys(unparsedInput).length > 0 ? unparsedInput : null,
   };
 }

@@ -89,6 +89,9 @@ export function createLineParser(context: LineContext): (values: LineValues) => 
       const message = results[field].error?.issues[0]?.message;
       if (message !== undefined && isLineFieldVisible(field, context)) errors[field] = message;
     }
+    if (errors.unitPrice && values.unitPrice === '' && values.homePriceE4 !== null) {
+      errors.unitPrice = 'Enter the exchange rate to get a price.';
+    }
     const line = {
       id: values.id,
       catalogItemId: values.catalogItemId,
