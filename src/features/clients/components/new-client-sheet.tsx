@@ -33,7 +33,7 @@ export function NewClientSheet({
       onSave={async (input) => onCreated(await store.write((tx) => saveClient(tx, input)))}
       onClose={onClose}
     >
-      <ClientFields control={form.control} />
+      <ClientFields form={form} />
     </FormSheet>
   );
 }

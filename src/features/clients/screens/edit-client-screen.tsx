@@ -32,7 +32,7 @@ function ClientForm({ title, client }: { title: string; client: Client | null })
       form={form}
       onSave={(input) => store.write((tx) => saveClient(tx, input, client?.id))}
     >
-      <ClientFields control={form.control} />
+      <ClientFields form={form} />
     </FormScreen>
   );
 }
