@@ -118,6 +118,18 @@ describe('tax', () => {
     expect(view.seller.taxLines).toEqual(['VAT ID DE123456789']);
   });
 
+  test('a foreign-currency invoice without VAT does not print the exchange rate', () => {
+    const lines = [buildLine({ vatRateE3: 0 })];
+
+    expect(buildView({ currency: 'USD', exchangeRate: '0.86', lines }).totals.conversions).toEqual(
+      [],
+    );
+  });
+
+  test('the deadline of a reminder is not called a due date', () => {
+    expect(formatEntries(buildView(REMINDER).facts)).toContain('Pay by: 21 Jan 2027');
+  });
+
   test('a foreign currency adds the VAT in the home currency, and the rate', () => {
     const view = buildView({ currency: 'USD', exchangeRate: '0.9137' });
 

@@ -29,6 +29,11 @@ function buildSourceFacts({ type, snapshot }: FinalisedDocument, locale: Documen
   return [[isReplacement ? wording.replacesInvoice : wording.titles[source.type], source.number]];
 }
 
+function getDeadlineLabel({ type }: FinalisedDocument, { wording }: DocumentLocale): string {
+  if (type === 'estimate') return wording.validUntil;
+  return type === 'reminder' ? wording.payBy : wording.dueDate;
+}
+
 /** Returns the dates and references of the document's header. */
 export function buildFacts(document: FinalisedDocument, locale: DocumentLocale): LabelledValue[] {
   const { wording, formatDate } = locale;
@@ -36,7 +41,7 @@ export function buildFacts(document: FinalisedDocument, locale: DocumentLocale):
   return collectLabelledValues([
     [type === 'invoice' ? wording.invoiceDate : wording.date, formatDate(issueDate)],
     buildSupplyFact(document, locale),
-    [type === 'estimate' ? wording.validUntil : wording.dueDate, dueDate && formatDate(dueDate)],
+    [getDeadlineLabel(document, locale), dueDate && formatDate(dueDate)],
     ...buildSourceFacts(document, locale),
     [wording.clientReference, document.clientReference],
   ]);

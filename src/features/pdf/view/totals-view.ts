@@ -13,7 +13,7 @@ import type { FinalisedDocument } from '@/domain/records/document';
 export interface TotalsView {
   subtotals: LabelledValue[];
   total: LabelledValue;
-  /** The tax in the home currency and the exchange rate. Empty in the home currency. */
+  /** The tax in the home currency and the exchange rate. Empty without foreign-currency tax. */
   conversions: LabelledValue[];
   taxNote: string;
 }
@@ -44,7 +44,7 @@ function buildConversions(document: FinalisedDocument, locale: DocumentLocale): 
   const { wording, taxName, formatMoney, formatNumber, formatPercent } = locale;
   const { currency, exchangeRate } = document;
   const { homeCurrency } = document.snapshot;
-  if (currency === homeCurrency || exchangeRate === null) return [];
+  if (currency === homeCurrency || exchangeRate === null || document.vatMinor === 0) return [];
 
   const conversion = { currency, homeCurrency, exchangeRate };
   const scaledRate = roundToScale(new Big(exchangeRate), EXCHANGE_RATE_SCALE);
