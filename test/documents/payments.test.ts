@@ -7,6 +7,7 @@ import { cancelInvoice } from '@/features/documents/repositories/cancellation';
 import { listPayments } from '@/features/documents/repositories/document-lookup';
 import {
   recordRefund,
+  refundAndWriteOff,
   voidPayment,
   writeOffRemainder,
 } from '@/features/documents/repositories/payments';
@@ -210,4 +211,17 @@ describe('a payment that was recorded on two phones', () => {
 
     expect(await app.getSummary(invoice)).toMatchObject({ status: 'paid', overpaidMinor: 0 });
   });
+});
+
+test('a refund that is written off does not reopen the invoice', async () => {
+  const app = await openInvoicingStore();
+  const invoice = await app.issueDocument();
+  await app.payInvoice(invoice, 11_900);
+  await app.runCommand(refundAndWriteOff, invoice.id, {
+    amountMinor: 1_190,
+    date: '2027-01-07',
+    method: 'bank',
+  });
+
+  expect(await app.getSummary(invoice)).toMatchObject({ openMinor: 0, receivedMinor: 10_710 });
 });

@@ -1,8 +1,11 @@
 import { AmountRow } from '@/components/amount-row';
 import { Card } from '@/components/card';
+import { useFieldFormat } from '@/components/form/use-zod-form';
 import { getTaxLabel } from '@/domain/countries';
+import { convertToHomeCurrency } from '@/domain/currency';
 import { hasPrices } from '@/domain/documents/finalisation';
-import { TAX_TREATMENT_LABELS } from '@/domain/documents/tax-treatment';
+import { describeUntaxedTreatment } from '@/domain/documents/tax-treatment';
+import { formatExchangeRateField } from '@/domain/validation/number-fields';
 import { useFormatter } from '@/providers/use-formatter';
 
 import type { FinalisedDocument } from '@/domain/records/document';
@@ -10,13 +13,15 @@ import type { ReactNode } from 'react';
 
 /** The facts to check before a document is locked. */
 export function FinalisationSummary({ document }: { document: FinalisedDocument }): ReactNode {
-  const { type, currency, dueDate, taxTreatment, snapshot } = document;
+  const { type, currency, exchangeRate, dueDate, taxTreatment, snapshot } = document;
+  const { homeCurrency } = snapshot;
+  const { country } = snapshot.seller.address;
+  const fieldFormat = useFieldFormat();
   const { formatDate, formatMoney } = useFormatter();
-  const taxName = getTaxLabel(snapshot.seller.address.country, 'middle');
   const taxHint =
     taxTreatment === 'standard'
-      ? `Includes ${formatMoney(document.vatMinor, currency)} ${taxName}`
-      : `${TAX_TREATMENT_LABELS[taxTreatment]}, no ${taxName}`;
+      ? `Includes ${formatMoney(document.vatMinor, currency)} ${getTaxLabel(country, 'middle')}`
+      : describeUntaxedTreatment(taxTreatment, country);
 
   return (
     <Card>
@@ -35,6 +40,16 @@ export function FinalisationSummary({ document }: { document: FinalisedDocument 
           label="Total"
           hint={taxHint}
           value={formatMoney(document.grossMinor, currency)}
+        />
+      )}
+      {exchangeRate !== null && (
+        <AmountRow
+          variant="detail"
+          label={`At ${formatExchangeRateField(exchangeRate, fieldFormat)} ${homeCurrency} per ${currency}`}
+          value={formatMoney(
+            convertToHomeCurrency(document.grossMinor, { currency, homeCurrency, exchangeRate }),
+            homeCurrency,
+          )}
         />
       )}
     </Card>

@@ -5,6 +5,7 @@ import { Button } from '@/components/button';
 import { Sheet } from '@/components/sheet';
 import { Text } from '@/components/text';
 import { useAction } from '@/components/use-action';
+import { redateDraft, type DraftInput } from '@/domain/documents/drafts';
 import { describeError } from '@/domain/errors';
 import { useRuntime } from '@/providers/runtime-context';
 import { useToday } from '@/providers/today-provider';
@@ -12,6 +13,7 @@ import { useFormatter } from '@/providers/use-formatter';
 import { useSnapshotQuery } from '@/providers/use-snapshot-query';
 
 import { FinalisationSummary } from './finalisation-summary';
+import { MissingDetails } from './missing-details';
 import { RefundMethodField } from './refund-method-field';
 import { useSendDocument } from '../hooks/use-send-document';
 import {
@@ -21,7 +23,6 @@ import {
 } from '../repositories/finalisation';
 import { DOCUMENT_TYPE_LABELS } from '../view/labels';
 
-import type { DraftInput } from '@/domain/documents/drafts';
 import type { FinalisedDocument } from '@/domain/records/document';
 
 interface FinaliseSheetProps {
@@ -33,16 +34,23 @@ interface FinaliseSheetProps {
   onEdit?(): void;
 }
 
+interface FinaliseConfirmationProps extends FinaliseSheetProps {
+  title: string;
+  plan: FinalisationPlan;
+  onDateToday(): Promise<void>;
+}
+
 function FinaliseConfirmation({
   title,
   plan: { document, replacement },
   draft,
   onDismiss,
   onFinalised,
-}: FinaliseSheetProps & { title: string; plan: FinalisationPlan }): ReactNode {
+  onDateToday,
+}: FinaliseConfirmationProps): ReactNode {
   const { store } = useRuntime();
   const today = useToday();
-  const { formatMoney } = useFormatter();
+  const { formatDate, formatMoney } = useFormatter();
   const sendDocument = useSendDocument();
   const [refundMethod, setRefundMethod] = useState(replacement?.defaultRefundMethod ?? 'bank');
   const isInvoice = document.type === 'invoice';
@@ -78,10 +86,15 @@ function FinaliseConfirmation({
           ? 'It gets its number and is locked. To correct it later, you cancel and reissue it.'
           : 'It gets its number and can no longer be edited.'}
       </Text>
-      <FinalisationSummary document={document} />
-      {isAlreadyDue && (
-        <Banner tone="warning" message="The due date has passed, so it will be overdue at once." />
+      {document.issueDate < today && (
+        <Banner
+          tone="warning"
+          message={`It is dated ${formatDate(document.issueDate)}${isAlreadyDue ? ', and will be overdue at once' : ''}.`}
+          action={{ label: 'Date it today', onPress: onDateToday }}
+        />
       )}
+      <MissingDetails document={document} onLeave={onDismiss} />
+      <FinalisationSummary document={document} />
       {replacement && (
         <Banner
           message={`This cancels invoice ${replacement.replacedInvoice.number} and moves ${formatMoney(replacement.transferredMinor, document.currency)} from it to the new one.`}
@@ -101,12 +114,22 @@ function FinaliseConfirmation({
 /** Asks for confirmation, finalises `draft`, and sends the result if the user chose that. */
 export function FinaliseSheet(props: FinaliseSheetProps): ReactNode {
   const { draft, onDismiss, onEdit } = props;
+  const { store } = useRuntime();
   const today = useToday();
   const formatter = useFormatter();
+  const [redated, setRedated] = useState<{ draft: DraftInput; plan: FinalisationPlan }>();
   const title = `Finalise ${DOCUMENT_TYPE_LABELS[draft.type].toLowerCase()}`;
   const { data: plan, error } = useSnapshotQuery(['finalisation-plan', draft.id], (db) =>
     planFinalisation(db, draft, today),
   );
+
+  async function dateToday(): Promise<void> {
+    const redatedDraft = redateDraft(draft, today);
+    setRedated({
+      draft: redatedDraft,
+      plan: await store.read((db) => planFinalisation(db, redatedDraft, today)),
+    });
+  }
 
   if (error) {
     return (
@@ -119,5 +142,15 @@ export function FinaliseSheet(props: FinaliseSheetProps): ReactNode {
       </Sheet>
     );
   }
-  return plan && <FinaliseConfirmation {...props} title={title} plan={plan} />;
+  return (
+    plan && (
+      <FinaliseConfirmation
+        {...props}
+        title={title}
+        draft={redated?.draft ?? draft}
+        plan={redated?.plan ?? plan}
+        onDateToday={dateToday}
+      />
+    )
+  );
 }

@@ -1,14 +1,16 @@
-import { Banner } from '@/components/banner';
+import { useState, type ReactNode } from 'react';
+
+import { Card } from '@/components/card';
+import { SwitchRow } from '@/components/switch-row';
 import { getLatestPaymentMethod } from '@/domain/payments/clearing';
 
 import { PaymentEffect } from './payment-effect';
 import { PaymentEntrySheet } from './payment-entry-sheet';
 import { useSavePayment } from '../hooks/use-save-payment';
-import { recordPayment, recordRefund } from '../repositories/payments';
+import { recordPayment, recordRefund, refundAndWriteOff } from '../repositories/payments';
 
 import type { InvoiceSheetProps } from './invoice-caption';
 import type { Payment } from '@/domain/records/payment';
-import type { ReactNode } from 'react';
 
 export function PaymentSheet({ invoice, onClose }: InvoiceSheetProps): ReactNode {
   const savePayment = useSavePayment(invoice.currency);
@@ -33,6 +35,8 @@ export function RefundSheet({
 }: InvoiceSheetProps & { payments: Payment[] }): ReactNode {
   const savePayment = useSavePayment(invoice.currency);
   const { receivedMinor, overpaidMinor } = invoice;
+  const [isStillOwed, setIsStillOwed] = useState(true);
+  const saveRefund = isStillOwed ? recordRefund : refundAndWriteOff;
   return (
     <PaymentEntrySheet
       title="Record refund"
@@ -43,11 +47,20 @@ export function RefundSheet({
         amountMinor: overpaidMinor > 0 ? Math.min(overpaidMinor, receivedMinor) : receivedMinor,
         method: getLatestPaymentMethod(payments),
       }}
-      onSave={(entry) => savePayment((tx) => recordRefund(tx, invoice.id, entry))}
+      onSave={(entry) => savePayment((tx) => saveRefund(tx, invoice.id, entry))}
       onClose={onClose}
       renderEffect={() =>
         overpaidMinor === 0 && (
-          <Banner message="What you refund is open again. If it is no longer owed, cancel the invoice instead." />
+          <Card isFlush>
+            <SwitchRow
+              title="The client still owes this"
+              subtitle={
+                isStillOwed ? 'What you refund is open again.' : 'What you refund is written off.'
+              }
+              value={isStillOwed}
+              onChange={setIsStillOwed}
+            />
+          </Card>
         )
       }
     />

@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { AmountRow } from '@/components/amount-row';
+import { Banner } from '@/components/banner';
 import { Button } from '@/components/button';
 import { DateField } from '@/components/form/date-field';
 import { FormSheet } from '@/components/form/form-sheet';
@@ -9,11 +10,13 @@ import { useSubmit, useZodForm } from '@/components/form/use-zod-form';
 import { ErrorState } from '@/components/query-view';
 import { Sheet } from '@/components/sheet';
 import { useRuntime } from '@/providers/runtime-context';
+import { useToday } from '@/providers/today-provider';
 import { useFormatter } from '@/providers/use-formatter';
 import { useSnapshotQuery } from '@/providers/use-snapshot-query';
 
 import { InvoiceCaption, type InvoiceSheetProps } from './invoice-caption';
 import { useSendDocument } from '../hooks/use-send-document';
+import { listDerivedDocuments } from '../repositories/document-lookup';
 import { finaliseDraft } from '../repositories/finalisation';
 import { buildReminderDraft, type ReminderDraft } from '../repositories/reminders';
 import { openDocument } from '../routes';
@@ -22,6 +25,23 @@ import { getReminderLabel } from '../view/labels';
 
 import type { ReactNode } from 'react';
 import type { z } from 'zod';
+
+/** Warns while the deadline of an earlier reminder has not passed. */
+function PendingReminderNotice({ invoiceId }: { invoiceId: string }): ReactNode {
+  const today = useToday();
+  const { formatDate } = useFormatter();
+  const { data: documents } = useSnapshotQuery(['derived-documents', invoiceId], (db) =>
+    listDerivedDocuments(db, invoiceId),
+  );
+  const reminder = documents?.filter(({ type }) => type === 'reminder').at(-1);
+  if (!reminder?.dueDate || reminder.dueDate < today) return null;
+  return (
+    <Banner
+      tone="warning"
+      message={`Your reminder of ${formatDate(reminder.issueDate)} gave the client until ${formatDate(reminder.dueDate)} to pay.`}
+    />
+  );
+}
 
 function ReminderForm({
   invoice,
@@ -54,6 +74,7 @@ function ReminderForm({
       footer={<Button icon="share-outline" label="Finalise and send" onPress={submitAndSend} />}
     >
       <InvoiceCaption invoice={invoice} />
+      <PendingReminderNotice invoiceId={invoice.id} />
       <AmountRow
         variant="total"
         label="Open amount"

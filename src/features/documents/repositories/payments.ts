@@ -102,6 +102,32 @@ export async function recordRefund(
   });
 }
 
+function assertBadDebtDate(date: IsoDate, issueDate: IsoDate): void {
+  if (date < issueDate) {
+    const message = 'An invoice cannot be written off before its issue date.';
+    throw new RuleError('write_off_before_issue_date', message, 'date');
+  }
+}
+
+/** Records a refund and writes off the same amount, so that the open amount does not change. */
+export async function refundAndWriteOff(
+  tx: Transaction,
+  invoiceId: string,
+  entry: PaymentEntry,
+): Promise<[refund: Payment, writeOff: Payment]> {
+  const { amountMinor, date } = entry;
+  const { issueDate } = await getSummaryForAction(tx, invoiceId, 'refund');
+  assertBadDebtDate(date, issueDate);
+  const refund = await recordRefund(tx, invoiceId, entry);
+  const homeAmountMinor = await resolveHomeAmount(tx.db, invoiceId, { amountMinor });
+  const writeOff = await savePayment(
+    tx,
+    { invoiceId, kind: 'bad_debt', amountMinor, homeAmountMinor, method: null },
+    date,
+  );
+  return [refund, writeOff];
+}
+
 /** Settles the whole open amount as a bank fee or a bad debt. */
 export async function writeOffRemainder(
   tx: Transaction,
@@ -110,10 +136,7 @@ export async function writeOffRemainder(
 ): Promise<Payment> {
   const summary = await getSummaryForAction(tx, invoiceId, 'write_off');
   assertDateNotInFuture(date, tx.today);
-  if (kind === 'bad_debt' && date < summary.issueDate) {
-    const message = 'An invoice cannot be written off before its issue date.';
-    throw new RuleError('write_off_before_issue_date', message, 'date');
-  }
+  if (kind === 'bad_debt') assertBadDebtDate(date, summary.issueDate);
   if (kind === 'bank_fee' && summary.receivedMinor <= 0) {
     const message = 'Record the payment first. The fee is what then remains open.';
     throw new RuleError('bank_fee_without_payment', message, 'kind');

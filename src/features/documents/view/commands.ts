@@ -64,7 +64,7 @@ const COMMAND_DEFINITIONS = {
     isHidden: ({ receivedMinor }) => receivedMinor <= 0,
   },
   write_off: {
-    label: 'Write off',
+    label: 'Write off a fee or bad debt',
     icon: 'remove-circle-outline',
     action: 'write_off',
     isHidden: ({ openMinor }) => openMinor === 0,
