@@ -105,6 +105,21 @@ describe('the session', () => {
     expect([getStatus(phone), phone.secrets.size]).toEqual(['signed_out', 0]);
   });
 
+  test('uploads waiting changes before it ends for a replaced phone', async () => {
+    const expense = buildExpense();
+    await phone.saveRecord('expense', expense);
+    await phone.account.syncAndSignOut();
+    const newPhone = await openSyncedPhone(server, { email: phone.email, profile: null });
+    expect(getStatus(phone)).toBe('signed_out');
+    expect(await newPhone.findRecord('expense', expense.id)).toEqual(expense);
+  });
+
+  test('stays open when a replaced phone cannot upload', async () => {
+    disconnectPhone(phone);
+    await expect(phone.account.syncAndSignOut()).rejects.toMatchObject({ code: 'offline' });
+    expect(getStatus(phone)).toBe('signed_in');
+  });
+
   test('cannot move to another account after sign-out', async () => {
     await phone.account.signOut();
     phone.email = createEmail();

@@ -2,7 +2,10 @@ import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest'
 
 import { listAttentionItems } from '@/features/account/repositories/attention-items';
 import { keepDuplicates } from '@/features/account/repositories/duplicate-documents';
-import { getSyncOverview } from '@/features/account/repositories/sync-overview';
+import {
+  findOverdueChangeDate,
+  getSyncOverview,
+} from '@/features/account/repositories/sync-overview';
 import { markSent } from '@/features/documents/repositories/annotations';
 import { cancelInvoice } from '@/features/documents/repositories/cancellation';
 import { convertEstimate } from '@/features/documents/repositories/derived-drafts';
@@ -32,6 +35,14 @@ async function shareRecord(entity, record) {
 }
 
 describe('records', () => {
+  test.each([
+    ['2027-01-09', null],
+    ['2027-01-10', '2027-01-07'],
+  ])('that are still unsynced on %s are overdue since %s', async (today, expectedDate) => {
+    await first.saveRecord('client', client);
+    expect(await first.runQuery(findOverdueChangeDate, today)).toBe(expectedDate);
+  });
+
   test('stay dirty when the reply to their push is lost', async () => {
     await first.saveRecord('client', client);
     loseNextReply(first, '/sync/push');
@@ -124,17 +135,56 @@ describe('files', () => {
   const expense = buildExpense({ receiptFileId: fileId });
   beforeEach(async () => void (await first.files.saveFile(file)));
 
+  /** Gives the second phone the expense, but not yet its receipt. */
+  async function shareExpenseOnly() {
+    await first.saveRecord('expense', expense);
+    await syncPhones(first);
+    await second.sync.syncNow();
+  }
+
   test('stay on another phone once it has opened them', async () => {
-    await shareRecord('expense', expense);
+    await shareExpenseOnly();
     await second.files.loadFile(fileId);
     disconnectPhone(second);
     expect(await second.files.loadFile(fileId)).toEqual(file);
   });
 
-  test('are unavailable offline before that', async () => {
-    await shareRecord('expense', expense);
+  test('are unavailable offline before their download', async () => {
+    await shareExpenseOnly();
     disconnectPhone(second);
     expect(await second.files.loadFile(fileId)).toBeNull();
+  });
+
+  test('include unopened receipts in a copy that outlives the account', async () => {
+    await shareRecord('expense', expense);
+    await first.account.deleteRemoteData();
+    expect(await second.files.loadFile(fileId)).toEqual(file);
+  });
+
+  test('include a receipt that is uploaded later than its expense', async () => {
+    await first.saveRecord('expense', expense);
+    await first.sync.syncNow();
+    await syncPhones(second, first);
+    second.clock.setToday('2027-01-08');
+    await syncPhones(second);
+    expect([...second.storedFiles.keys()]).toEqual([fileId]);
+  });
+
+  test('report a receipt download that fails', async () => {
+    await shareExpenseOnly();
+    disconnectPhone(second);
+    await expect(second.sync.syncFiles()).rejects.toMatchObject({ code: 'offline' });
+    expect((await second.runQuery(getSyncOverview)).missingReceiptCount).toBe(1);
+  });
+
+  test('are not stored when syncing stops during their download', async () => {
+    await shareExpenseOnly();
+    interceptNextRequest(second, '/media', async (sendRequest) => {
+      await second.sync.stop();
+      return sendRequest();
+    });
+    await second.sync.syncFiles();
+    expect(second.storedFiles.size).toBe(0);
   });
 
   test('include the logo without being asked', async () => {
@@ -144,7 +194,7 @@ describe('files', () => {
   });
 
   test('are discarded when a download does not match its hash', async () => {
-    await shareRecord('expense', expense);
+    await shareExpenseOnly();
     interceptNextRequest(second, '/media', () => new Response('damaged'));
     expect(await second.files.loadFile(fileId)).toBeNull();
   });
@@ -241,6 +291,39 @@ describe('needs attention', () => {
     await syncBothWays();
     expect(await listKinds()).toEqual(['overpaid']);
     await first.runCommand(voidPayment, duplicate.id);
+    expect(await listKinds()).toEqual([]);
+  });
+
+  /** Records half of one invoice's total on each of `phones`, and returns the last payment. */
+  async function recordDeposits(phones) {
+    const invoice = await issueInvoice(first);
+    await syncPhones(first, second);
+    const deposits = [];
+    for (const phone of phones) {
+      deposits.push(
+        await phone.runCommand(recordPayment, invoice.id, { ...payment, amountMinor: 5950 }),
+      );
+    }
+    await syncBothWays();
+    return deposits.at(-1);
+  }
+
+  test('lists a part payment recorded on two phones until one is voided', async () => {
+    const duplicate = await recordDeposits([first, second]);
+    expect(await listKinds()).toEqual(['same_payment']);
+    await first.runCommand(voidPayment, duplicate.id);
+    expect(await listKinds()).toEqual([]);
+  });
+
+  test('omits equal part payments from one phone', async () => {
+    await recordDeposits([second, second]);
+    expect(await listKinds()).toEqual([]);
+  });
+
+  test('omits equal part payments that the user keeps', async () => {
+    await recordDeposits([first, second]);
+    const [{ key }] = await first.runQuery(listAttentionItems);
+    await first.runCommand(keepDuplicates, key);
     expect(await listKinds()).toEqual([]);
   });
 

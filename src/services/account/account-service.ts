@@ -17,6 +17,8 @@ export interface AccountService {
   signIn(options?: SignInOptions): Promise<boolean>;
   /** Works offline. The records stay on this phone, and stay bound to the account. */
   signOut(): Promise<void>;
+  /** Uploads waiting records and files, then signs out. A failed sync leaves the session open. */
+  syncAndSignOut(): Promise<void>;
   /** Continues another phone's number series, and signs that phone out. */
   takeOverSeries(seriesLetter: string): Promise<void>;
   /** Deletes the account's records and files on the server, then signs out. */
@@ -65,6 +67,12 @@ export function createAccountService(options: AccountServiceOptions): AccountSer
     },
 
     signOut: () => sync.runExclusively(endSession),
+
+    async syncAndSignOut() {
+      await sync.syncNow();
+      await sync.syncFiles();
+      await sync.runExclusively(endSession);
+    },
 
     async takeOverSeries(seriesLetter) {
       await api.takeOverSeries(seriesLetter);

@@ -1,4 +1,4 @@
-import { and, eq, lt, not, sql, type SQL } from 'drizzle-orm';
+import { and, eq, isNull, lt, not, sql, type SQL } from 'drizzle-orm';
 
 import { fileReferences, storedFiles } from '@/storage/schema/local';
 import { isAnyOf } from '@/storage/sql-helpers';
@@ -26,6 +26,16 @@ export function findNextUpload(db: Database): Promise<StoredFile | undefined> {
 
 export function countFiles(db: Database, uploadState: UploadState): Promise<number> {
   return db.$count(storedFiles, isQueuedAs(uploadState));
+}
+
+/** Returns the ids of the receipts that expenses refer to and that this phone lacks. */
+export async function listMissingReceiptIds(db: Database): Promise<string[]> {
+  const rows = await db
+    .selectDistinct({ fileId: fileReferences.fileId })
+    .from(fileReferences)
+    .leftJoin(storedFiles, eq(storedFiles.id, fileReferences.fileId))
+    .where(and(eq(fileReferences.entity, 'expense'), isNull(storedFiles.id)));
+  return rows.map((row) => row.fileId);
 }
 
 export function listUnreferencedFiles(db: Database, savedBefore: number): Promise<StoredFile[]> {

@@ -9,12 +9,20 @@ import type { ApiClient } from '../api/api-client';
 import type { FileContent, Services } from '../services';
 import type { Store } from '@/storage/store';
 
+/** The server lacks a file until the phone that saved it has uploaded it. */
+const PREFETCH_RETRY_DELAY_MS = 5 * 60 * 1000;
+
 /** Receipts, PDFs and logos by content hash. Its methods must not be called inside a store job. */
 export interface FileRepository extends Pick<LocalFiles, 'deleteUnreferencedFiles'> {
   /** Stores the file and returns its id. It is uploaded once a record refers to it. */
   saveFile(file: FileContent): Promise<string>;
   /** Downloads a file that this phone lacks. Resolves to null when the file is not available. */
   loadFile(fileId: string): Promise<FileContent | null>;
+  /**
+   * Downloads a file ahead of its use, and discards it if `signal` is aborted meanwhile. A file that
+   * is missing or damaged on the server is skipped. Any other failure rejects.
+   */
+  prefetchFile(fileId: string, signal: AbortSignal): Promise<void>;
   /** Uploads the file now if it is queued. One that can never be accepted is marked as rejected. */
   uploadFile(fileId: string): Promise<void>;
 }
@@ -26,12 +34,23 @@ export function createFileRepository(
 ): FileRepository {
   const localFiles = createLocalFiles(store, fileStore, clock);
   const activeDownloads = new Map<string, Promise<FileContent | null>>();
+  const prefetchRetryTimes = new Map<string, number>();
+
+  /** Resolves to null when the server lacks the file, or its content does not hash to `fileId`. */
+  async function requestFile(fileId: string): Promise<FileContent | null> {
+    try {
+      const file = await api.downloadFile(fileId);
+      return (await cryptography.hashBytes(file.bytes)) === fileId ? file : null;
+    } catch (error) {
+      if (isApiError(error, 'not_found')) return null;
+      throw error;
+    }
+  }
 
   async function downloadFile(fileId: string): Promise<FileContent | null> {
     try {
-      const file = await api.downloadFile(fileId);
-      if ((await cryptography.hashBytes(file.bytes)) !== fileId) return null;
-      await localFiles.writeFile(fileId, file, 'uploaded');
+      const file = await requestFile(fileId);
+      if (file) await localFiles.writeFile(fileId, file, 'uploaded');
       return file;
     } catch (error) {
       if (error instanceof ApiError) return null;
@@ -74,6 +93,13 @@ export function createFileRepository(
       const download = activeDownloads.get(fileId) ?? downloadFile(fileId);
       activeDownloads.set(fileId, download);
       return download;
+    },
+
+    async prefetchFile(fileId, signal) {
+      if (clock.getNow() < (prefetchRetryTimes.get(fileId) ?? 0)) return;
+      const file = await requestFile(fileId);
+      if (file === null) prefetchRetryTimes.set(fileId, clock.getNow() + PREFETCH_RETRY_DELAY_MS);
+      else if (!signal.aborted) await localFiles.writeFile(fileId, file, 'uploaded');
     },
 
     async uploadFile(fileId) {

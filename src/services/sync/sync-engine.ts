@@ -10,7 +10,7 @@ import { pushBatch } from './push';
 import { readProfileBatch, readPushBatch } from './push-batch';
 import { lastSyncedAtValue } from './sync-queries';
 import { isApiError } from '../api/api-error';
-import { findNextUpload, findStoredFile } from '../files/file-queries';
+import { findNextUpload, findStoredFile, listMissingReceiptIds } from '../files/file-queries';
 
 import type { ApiClient } from '../api/api-client';
 import type { FileRepository } from '../files/file-repository';
@@ -30,7 +30,7 @@ export interface SyncEngine {
   status: StoreApi<SyncStatus>;
   /** Pulls and pushes records, after any sync in progress. Rejects if it fails. */
   syncNow(): Promise<void>;
-  /** Downloads the logo and uploads queued files, independently of records. Rejects if it fails. */
+  /** Uploads queued files, and downloads the logo and receipts. Rejects if it fails. */
   syncFiles(): Promise<void>;
   /** Interrupts syncs after their current request, and runs `job` while no records sync. */
   runExclusively: JobQueue;
@@ -43,7 +43,7 @@ const BATCH_SIZE_DIVISOR = 4;
 export function createSyncEngine(
   store: Store,
   api: ApiClient,
-  files: Pick<FileRepository, 'loadFile' | 'uploadFile'>,
+  files: Pick<FileRepository, 'loadFile' | 'prefetchFile' | 'uploadFile'>,
 ): SyncEngine {
   const status = createStore<SyncStatus>(() => ({
     isSyncing: false,
@@ -89,7 +89,7 @@ export function createSyncEngine(
     }
   }
 
-  /** Other files are downloaded when opened, but finalising offline needs the logo. */
+  /** The logo comes before all other files, because finalising offline needs it. */
   async function downloadLogo(): Promise<void> {
     const profile = await store.read((db) => findRecord(db, 'profile', PROFILE_ID));
     const fileId = profile?.documentStyle.logoFileId;
@@ -97,14 +97,29 @@ export function createSyncEngine(
     await files.loadFile(fileId);
   }
 
+  async function uploadQueuedFiles(signal: AbortSignal): Promise<void> {
+    while (!signal.aborted) {
+      const file = await store.read(findNextUpload);
+      if (!file) return;
+      await files.uploadFile(file.id);
+    }
+  }
+
+  /** PDFs are left until they are opened: unlike a receipt, a PDF can be rendered again. */
+  async function downloadReceipts(signal: AbortSignal): Promise<void> {
+    for (const fileId of await store.read(listMissingReceiptIds)) {
+      if (signal.aborted) return;
+      await files.prefetchFile(fileId, signal);
+      // A file that is saved during a long first download does not wait for its end.
+      await uploadQueuedFiles(signal);
+    }
+  }
+
   async function syncFiles(signal: AbortSignal): Promise<void> {
     try {
       await downloadLogo();
-      while (!signal.aborted) {
-        const file = await store.read(findNextUpload);
-        if (!file) break;
-        await files.uploadFile(file.id);
-      }
+      await uploadQueuedFiles(signal);
+      await downloadReceipts(signal);
       status.setState({ fileError: null });
     } catch (error) {
       status.setState({ fileError: error });

@@ -31,6 +31,16 @@ export function countRecordsAwaitingPush(db: Database): Promise<number> {
   return db.$count(syncStates, isAwaitingPush);
 }
 
+export function findOldestAwaitingPush(db: Database): Promise<SyncState | undefined> {
+  return db
+    .select()
+    .from(syncStates)
+    .where(isAwaitingPush)
+    .orderBy(syncStates.updatedAt)
+    .limit(1)
+    .get();
+}
+
 export function listRejectedRecords(db: Database): Promise<SyncState[]> {
   return db.select().from(syncStates).where(isRejected).orderBy(syncStates.updatedAt);
 }

@@ -41,7 +41,7 @@ export function AttentionCard({ item }: { item: AttentionItem }): ReactNode {
       {link && <Row title={link.label} onPress={() => router.navigate(link.path as Href)} />}
       {'summaries' in item &&
         item.summaries.map((summary) => <DocumentRow key={summary.id} summary={summary} />)}
-      {'summaries' in item && (
+      {('summaries' in item || item.kind === 'same_payment') && (
         <Button
           label="Keep them as they are"
           variant="text"

@@ -59,6 +59,15 @@ export function describeAttentionItem(item: AttentionItem, formatter: Formatter)
         link: { label: 'Open the invoice', path: `/documents/${id}` },
       };
     }
+    case 'same_payment': {
+      const { id, number, currency } = item.invoice;
+      const { amountMinor, date } = item.payment;
+      return {
+        title: `A payment for ${number} may be counted twice`,
+        message: `Two phones each recorded ${formatter.formatMoney(amountMinor, currency)} on ${formatter.formatDate(date)}. If the client paid it once, void one.`,
+        link: { label: 'Open the invoice', path: `/documents/${id}` },
+      };
+    }
     case 'over_refunded': {
       const { id, number, receivedMinor, currency } = item.invoice;
       return {

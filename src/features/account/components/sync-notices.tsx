@@ -4,8 +4,10 @@ import { Banner } from '@/components/banner';
 import { useIsSignedIn } from '@/providers/use-session';
 
 import { DownloadProgress } from './download-progress';
-import { SyncProblemBanner } from './sync-problem-banner';
+import { OverdueUploadBanner } from './overdue-upload-banner';
+import { isBlockingError, SyncProblemBanner } from './sync-problem-banner';
 import { useAttentionCount } from '../hooks/use-attention-count';
+import { useSyncStatus } from '../hooks/use-sync-status';
 
 import type { ReactNode } from 'react';
 
@@ -13,9 +15,12 @@ import type { ReactNode } from 'react';
 export function SyncNotices(): ReactNode {
   const isSignedIn = useIsSignedIn();
   const itemCount = useAttentionCount();
+  const { recordError } = useSyncStatus();
+  const isRetrying = isSignedIn && recordError !== null && !isBlockingError(recordError);
   return (
     <>
       <SyncProblemBanner />
+      {isRetrying && <OverdueUploadBanner />}
       <DownloadProgress />
       {isSignedIn && itemCount > 0 && (
         <Banner

@@ -53,18 +53,25 @@ function RemoteDeletionChoice(): ReactNode {
 
 /** Shows what has stopped syncing for good. A lost connection shows nothing. */
 export function SyncProblemBanner(): ReactNode {
+  const { account } = useRuntime();
   const { status } = useSession();
   const { recordError, fileError } = useSyncStatus();
   const formatter = useFormatter();
   const signIn = useSignIn();
   const error = recordError ?? fileError;
 
+  // With a session, Delete all data would also delete the account's records.
+  async function openLocalDeletion(): Promise<void> {
+    await account.signOut();
+    router.navigate('/settings/delete-data');
+  }
+
   if (status === 'expired') {
     return (
       <Banner
         tone="warning"
         title="Syncing is paused"
-        message="You have been signed out. Your changes are kept on this phone until you sign in."
+        message="You have been signed out. Your changes are kept on this phone. If another phone took over its numbers, sign in before you finalise anything here."
         action={{ label: 'Sign in again', onPress: signIn }}
       />
     );
@@ -72,10 +79,7 @@ export function SyncProblemBanner(): ReactNode {
   if (status === 'signed_out' || !isBlockingError(error)) return null;
   if (isApiError(error, 'stale_epoch')) return <RemoteDeletionChoice />;
 
-  const eraseAction = {
-    label: 'Export and erase this phone…',
-    onPress: () => router.navigate('/settings/delete-data'),
-  };
+  const eraseAction = { label: 'Sign out, export and erase…', onPress: openLocalDeletion };
   return (
     <Banner
       tone="warning"

@@ -25,7 +25,7 @@ export function SyncSummary({ overview }: { overview: SyncOverview }): ReactNode
   const isSignedIn = useIsSignedIn();
   const { isSyncing, recordError, fileError } = useSyncStatus();
   const formatter = useFormatter();
-  const { lastSyncedAt, waitingRecordCount, waitingFileCount } = overview;
+  const { lastSyncedAt, waitingRecordCount, waitingFileCount, missingReceiptCount } = overview;
   const error = recordError ?? fileError;
 
   function describeStatus(): RowProps {
@@ -60,6 +60,9 @@ export function SyncSummary({ overview }: { overview: SyncOverview }): ReactNode
           value={lastSyncedAt === null ? 'Not yet' : formatter.formatInstant(lastSyncedAt)}
         />
         <Row title="Waiting to upload" value={describeWaiting(overview)} />
+        {missingReceiptCount > 0 && (
+          <Row title="Waiting to download" value={formatCount(missingReceiptCount, 'receipt')} />
+        )}
       </RowGroup>
       {isSignedIn && (
         <Button label="Sync now" icon="sync-outline" variant="secondary" onPress={syncEverything} />

@@ -8,6 +8,7 @@ import { countFiles } from '@/services/files/file-queries';
 import { listRejectedRecords } from '@/services/sync/sync-queries';
 
 import { listDuplicateGroups, type DuplicateGroup } from './duplicate-documents';
+import { listDuplicatePayments, type DuplicatePayment } from './duplicate-payments';
 
 import type { CashShortfall } from '@/domain/cash/shortfall';
 import type { SyncState } from '@/storage/apply-changes';
@@ -17,6 +18,7 @@ import type { DocumentSummary } from '@/storage/schema/document-summaries';
 /** Something that the server refused, or that a merge kept although it breaks a rule of entry. */
 export type AttentionItem = { key: string } & (
   | DuplicateGroup
+  | DuplicatePayment
   | { kind: 'overpaid' | 'over_refunded'; invoice: DocumentSummary }
   | { kind: 'cash_shortfall'; shortfall: CashShortfall }
   | { kind: 'rejected_record'; state: SyncState }
@@ -39,5 +41,5 @@ export async function listAttentionItems(db: Database): Promise<AttentionItem[]>
   for (const invoice of await listOverRefundedInvoices(db)) {
     items.push({ kind: 'over_refunded', key: `over_refunded/${invoice.id}`, invoice });
   }
-  return [...items, ...(await listDuplicateGroups(db))];
+  return [...items, ...(await listDuplicatePayments(db)), ...(await listDuplicateGroups(db))];
 }

@@ -24,7 +24,7 @@ export interface DuplicateGroup {
   summaries: DocumentSummary[];
 }
 
-const keptDuplicatesValue = defineLocalValue('keptDuplicates', z.array(z.string()), []);
+export const keptDuplicatesValue = defineLocalValue('keptDuplicates', z.array(z.string()), []);
 
 async function listGroupsOfKind(db: Database, kind: DuplicateKind): Promise<DuplicateGroup[]> {
   const column = SHARED_COLUMNS[kind];

@@ -35,7 +35,7 @@ function SignedOutScreen({ email }: { email: string | null }): ReactNode {
       >
         <Row
           icon="shield-checkmark-outline"
-          title="Your books are backed up"
+          title="Back up your books"
           subtitle="If you lose this phone, sign in on a new one and carry on."
         />
         <Row

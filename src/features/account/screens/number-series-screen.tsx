@@ -62,7 +62,7 @@ function OtherSeries({ ownLetter }: { ownLetter: string }): ReactNode {
         letters.length > 1 && (
           <RowGroup
             title="Continue another series"
-            footnote="Only when this phone replaces the one that used the series."
+            footnote="If this phone replaces an old one, tap the series that the old one used."
           >
             {letters
               .filter((letter) => letter !== ownLetter)

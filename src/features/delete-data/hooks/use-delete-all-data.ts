@@ -25,7 +25,10 @@ export function useDeleteAllData(): () => Promise<void> {
 
   function confirmLocalDeletion(reason: string): Promise<boolean> {
     return confirm({
-      title: 'Your account’s data can’t be deleted now',
+      title:
+        status === 'signed_in'
+          ? 'Your account’s data can’t be deleted now'
+          : 'Clear only this phone?',
       message: `${reason}\n\nYou can delete the data on this phone only. What has been synced then stays in your account.`,
       confirmLabel: 'Delete on this phone only',
       isDestructive: true,

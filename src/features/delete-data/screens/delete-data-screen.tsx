@@ -6,6 +6,7 @@ import { TextField } from '@/components/form/text-field';
 import { useSubmit, useZodForm } from '@/components/form/use-zod-form';
 import { Row, RowGroup } from '@/components/row';
 import { Screen } from '@/components/screen';
+import { useRuntime } from '@/providers/runtime-context';
 import { useSession } from '@/providers/use-session';
 
 import { useDeleteAllData } from '../hooks/use-delete-all-data';
@@ -14,6 +15,7 @@ import { CONFIRMATION_WORD, confirmationSchema } from '../validation/confirmatio
 import type { ReactNode } from 'react';
 
 export function DeleteDataScreen(): ReactNode {
+  const { account } = useRuntime();
   const { status, email } = useSession();
   const form = useZodForm(confirmationSchema, { confirmation: '' });
   const submitForm = useSubmit(form, useDeleteAllData());
@@ -35,8 +37,17 @@ export function DeleteDataScreen(): ReactNode {
           icon="download-outline"
           title="Export your records"
           subtitle="The law may require you to keep invoices and receipts for years."
-          onPress={() => router.navigate('/export')}
+          onPress={() => router.navigate('/export?period=all')}
         />
+        {isSignedIn && (
+          <Row
+            icon="log-out-outline"
+            title="Sign out to clear only this phone"
+            subtitle="For a phone that you are replacing. It syncs first, and your account keeps your books."
+            hasChevron={false}
+            onPress={account.syncAndSignOut}
+          />
+        )}
         {email !== null && !isSignedIn && (
           <Row
             icon="cloud-outline"
