@@ -18,7 +18,17 @@ test('is the payment’s VAT plus the tax on its net', async () => {
     salesTaxMinor: 190_00,
     profitTaxMinor: 150_00,
     totalMinor: 340_00,
+    needsOpeningProfit: false,
   });
+});
+
+test('is marked as uncertain in books that begin in mid-year', async () => {
+  const today = '2027-09-15';
+  const books = await openBooks({ today });
+
+  const setAside = await getSetAside(books, await books.addInvoice(), { today });
+
+  expect(setAside.needsOpeningProfit).toBe(true);
 });
 
 test.each(['2027-01-07', '2026-12-30'])(

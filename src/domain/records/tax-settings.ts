@@ -68,6 +68,8 @@ export const taxRatesSchema = z.object({
   /** The United Kingdom's Class 4 National Insurance, which is levied on the profit. */
   class4Brackets: bracketsSchema.nullable(),
   selfEmployment: selfEmploymentSchema.nullable(),
+  /** State and local income tax, as a share of the profit. `rateE3` is null until it is entered. */
+  localTax: z.object({ rateE3: percentSchema.nullable() }).nullable(),
   corporateRateE3: percentSchema,
   distanceUnit: distanceUnitSchema,
   /** Home currency per `distanceUnit`. */

@@ -18,10 +18,12 @@ export interface Charge {
   /** The marginal rate at the top of the slice. It equals `rateE3` unless the rate rises. */
   topRateE3: number;
   taxMinor: number;
+  /** Set on the parts of the self-employment tax. */
+  name?: 'socialSecurity' | 'medicare' | 'additionalMedicare';
 }
 
 export interface Levy {
-  kind: 'solidarity' | 'class4' | 'selfEmployment';
+  kind: 'solidarity' | 'class4' | 'selfEmployment' | 'localTax';
   charges: Charge[];
   taxMinor: number;
 }
@@ -112,9 +114,10 @@ function chargeSelfEmployment(
   if (rates === null || earningsMinor < rates.minimumEarningsMinor) {
     return { charges: [], deductibleMinor: 0 };
   }
-  const baseCharges = [
-    chargeFlatRate(Math.min(earningsMinor, rates.wageBaseMinor), rates.socialSecurityRateE3),
-    chargeFlatRate(earningsMinor, rates.medicareRateE3),
+  const cappedEarningsMinor = Math.min(earningsMinor, rates.wageBaseMinor);
+  const baseCharges: Charge[] = [
+    { name: 'socialSecurity', ...chargeFlatRate(cappedEarningsMinor, rates.socialSecurityRateE3) },
+    { name: 'medicare', ...chargeFlatRate(earningsMinor, rates.medicareRateE3) },
   ];
   const additionalCharge = chargeFlatRate(
     earningsMinor,
@@ -122,7 +125,7 @@ function chargeSelfEmployment(
     rates.additionalThresholdMinor,
   );
   return {
-    charges: [...baseCharges, additionalCharge],
+    charges: [...baseCharges, { name: 'additionalMedicare', ...additionalCharge }],
     deductibleMinor: prorateAmount(sumTax(baseCharges), 1, 2),
   };
 }
@@ -163,6 +166,7 @@ export function calculateIncomeTax(yearProfitMinor: number, rates: TaxRates): In
     createLevy('solidarity', chargeSolidarity(bracketTaxMinor, rates.solidarity)),
     createLevy('class4', chargeBrackets(profitMinor, rates.class4Brackets ?? [])),
     createLevy('selfEmployment', selfEmployment.charges),
+    createLevy('localTax', [chargeFlatRate(profitMinor, rates.localTax?.rateE3 ?? 0)]),
   ].filter(({ taxMinor }) => taxMinor > 0);
   const totalMinor = bracketTaxMinor + sumTax(levies);
   return { deductions, taxableMinor, charges, bracketTaxMinor, levies, totalMinor };

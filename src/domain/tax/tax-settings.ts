@@ -72,15 +72,19 @@ export function areRatesEqual(first: TaxRates, second: TaxRates): boolean {
   return serialiseRates(first) === serialiseRates(second);
 }
 
-/** Carries edited rates into a later year. Filling in a missing home-office rate is no edit. */
+/**
+ * Carries edited rates into a later year. Filling in what the preset lacks (the local tax rate, or
+ * a home-office rate) is no edit, so the later year still takes its preset.
+ */
 function carryRatesForward(rates: TaxRates, preset: TaxPreset, year: number): TaxRates {
-  const { homeOfficeDailyRateMinor, homeOfficeCapMinor } = rates;
-  const homeOfficeRates = { homeOfficeDailyRateMinor, homeOfficeCapMinor };
+  const { localTax, homeOfficeDailyRateMinor, homeOfficeCapMinor } = rates;
   const originalRates = getPresetRates(preset, rates.year);
-  const followsPreset =
-    originalRates.homeOfficeDailyRateMinor === 0 &&
-    areRatesEqual(rates, { ...originalRates, ...homeOfficeRates });
-  return followsPreset ? { ...getPresetRates(preset, year), ...homeOfficeRates } : rates;
+  const addedRates =
+    originalRates.homeOfficeDailyRateMinor === 0
+      ? { localTax, homeOfficeDailyRateMinor, homeOfficeCapMinor }
+      : { localTax };
+  const followsPreset = areRatesEqual(rates, { ...originalRates, ...addedRates });
+  return followsPreset ? { ...getPresetRates(preset, year), ...addedRates } : rates;
 }
 
 /** Returns the rates that `year` takes from `source`, or null when it takes the defaults. */

@@ -26,6 +26,7 @@ export const LEVY_LABELS: Record<Levy['kind'], string> = {
   solidarity: 'Solidarity surcharge',
   class4: 'Class 4 National Insurance',
   selfEmployment: 'Self-employment tax',
+  localTax: 'State and local income tax',
 };
 
 export function getSalesLabel({ category, vatRateE3 }: SalesLine, formatter: Formatter): string {

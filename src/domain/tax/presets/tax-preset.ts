@@ -22,6 +22,7 @@ export const NEUTRAL_RATES = {
   solidarity: null,
   class4Brackets: null,
   selfEmployment: null,
+  localTax: null,
   distanceRateE4: 0,
   secondDistanceTier: null,
   homeOfficeDailyRateMinor: 0,

@@ -14,6 +14,7 @@ const SELF_EMPLOYMENT_RATES = {
 const COMMON_RATES = {
   ...NEUTRAL_RATES,
   currency: 'USD',
+  localTax: { rateE3: null },
   corporateRateE3: 21_000,
   distanceUnit: 'mi',
   distanceRateE4: 7600,
@@ -28,7 +29,7 @@ export const UNITED_STATES_PRESET: TaxPreset = {
   currency: COMMON_RATES.currency,
   name: 'United States (federal)',
   provisionalYears: [],
-  omissions: 'state and local income tax, other income, credits and joint filing',
+  omissions: 'other income, credits and joint filing',
   corporateRateHint: 'The federal rate. Add your state’s rate to it.',
   ratesByYear: [
     {

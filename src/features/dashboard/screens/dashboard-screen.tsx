@@ -3,8 +3,8 @@ import { Screen } from '@/components/screen';
 import { SyncNotices } from '@/features/account/components/sync-notices';
 import { OverdueInvoices } from '@/features/documents/components/overdue-invoices';
 import { ReceivablesCards } from '@/features/documents/components/receivables-cards';
-import { OpeningProfitPrompt } from '@/features/taxes/components/opening-profit-prompt';
 import { ReserveCard } from '@/features/taxes/components/reserve-card';
+import { ReservePrompt } from '@/features/taxes/components/reserve-prompt';
 import { useProfile } from '@/providers/profile-context';
 import { useToday } from '@/providers/today-provider';
 import { useLiveQuery } from '@/providers/use-live-query';
@@ -34,9 +34,9 @@ export function DashboardScreen(): ReactNode {
             {!hasDocuments && <FirstInvoicePrompt />}
             <ReceivablesCards />
             <ReserveCard summary={reserve} />
+            <ReservePrompt summary={reserve} />
             <QuickActions />
             <OverdueInvoices />
-            {reserve.needsOpeningProfit && <OpeningProfitPrompt year={reserve.currentYear} />}
             <YearCard year={reserve.currentYear} months={months} />
           </>
         )}

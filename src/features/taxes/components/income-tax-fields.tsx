@@ -68,12 +68,20 @@ function SelfEmploymentFields({ control }: RateFieldsProps): ReactNode {
 
 /** A sole trader's brackets, and whichever deductions and levies the rates include. */
 export function IncomeTaxFields({ control }: RateFieldsProps): ReactNode {
-  const [businessIncomeDeduction, solidarity, class4Brackets, selfEmployment] = useWatch({
+  const [businessIncomeDeduction, solidarity, class4Brackets, selfEmployment, localTax] = useWatch({
     control,
-    name: ['businessIncomeDeduction', 'solidarity', 'class4Brackets', 'selfEmployment'],
+    name: ['businessIncomeDeduction', 'solidarity', 'class4Brackets', 'selfEmployment', 'localTax'],
   });
   return (
     <>
+      {localTax && (
+        <PercentField
+          control={control}
+          name="localTax.rateE3"
+          label={LEVY_LABELS.localTax}
+          hint="As a share of your profit. If you paid $3,000 on $50,000 last year, enter 6. Enter 0 if you pay none."
+        />
+      )}
       <IncomeBracketFields control={control} />
       <MoneyField
         control={control}

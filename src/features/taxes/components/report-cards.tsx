@@ -5,16 +5,17 @@ import { HStack, VStack } from '@/components/flex';
 import { Icon, IconTile, type IconName } from '@/components/icon';
 import { Text } from '@/components/text';
 import { getTaxLabel } from '@/domain/countries';
-import { formatPeriod, type Period } from '@/domain/periods';
+import { formatPeriod } from '@/domain/periods';
 import { CALENDAR_YEAR_START, formatTaxYear } from '@/domain/tax/tax-years';
 import { useProfile } from '@/providers/profile-context';
+import { useToday } from '@/providers/today-provider';
 import { useFormatter } from '@/providers/use-formatter';
 
 import { getProfitLabel, getVatLabels } from '../labels';
 import { Figures } from './figures';
 
+import type { PeriodReturn } from '../repositories/reports';
 import type { YearReserve } from '../repositories/reserve';
-import type { VatReturn } from '@/domain/tax/vat-return';
 import type { ComponentProps, ReactNode } from 'react';
 
 interface ReportCardProps extends ComponentProps<typeof Figures> {
@@ -60,22 +61,18 @@ export function ProfitAndLossCard({ year }: { year: YearReserve }): ReactNode {
   );
 }
 
-export function VatReturnCard({
-  period,
-  vatReturn,
-}: {
-  period: Period;
-  vatReturn: VatReturn;
-}): ReactNode {
+export function VatReturnCard({ period, vatReturn }: PeriodReturn): ReactNode {
+  const hasEnded = period.endDate < useToday();
   const { country } = useProfile().address;
   const formatter = useFormatter();
+  const periodLabel = formatPeriod(period, CALENDAR_YEAR_START, formatter);
   const labels = getVatLabels(vatReturn, country);
   return (
     <ReportCard
       icon="reader-outline"
       title={`${getTaxLabel(country)} return`}
-      subtitle={formatPeriod(period, CALENDAR_YEAR_START, formatter)}
-      href="/taxes/return"
+      subtitle={hasEnded ? `${periodLabel}, just ended` : `${periodLabel} so far`}
+      href={{ pathname: '/taxes/return', params: { date: period.startDate } }}
       figures={[
         { label: labels.output, amountMinor: vatReturn.outputVatMinor },
         ...(labels.input ? [{ label: labels.input, amountMinor: vatReturn.inputVatMinor }] : []),

@@ -18,15 +18,17 @@ import { useColors } from '@/theme/use-colors';
 
 import { getTaxKindLabel } from '../labels';
 import { getReserveHref } from '../routes';
+import { describeSetAside } from '../set-aside-description';
 import { Figures } from './figures';
 
 import type { ReserveSummary, YearReserve } from '../repositories/reserve';
 import type { ReactNode } from 'react';
 
 function SetAsideSection({ summary }: { summary: ReserveSummary }): ReactNode {
-  const { currentYear, unpaidYears, setAsideMinor } = summary;
+  const { currentYear, setAsideMinor } = summary;
+  const { country } = useProfile().address;
   const colors = useColors();
-  const { formatMoney } = useFormatter();
+  const formatter = useFormatter();
   return (
     <Touchable
       onPress={() => router.navigate(getReserveHref(currentYear.taxYear))}
@@ -40,12 +42,10 @@ function SetAsideSection({ summary }: { summary: ReserveSummary }): ReactNode {
         <Icon name="chevron-forward" size={16} color="accent" />
       </HStack>
       <Text isTabular variant="display" maxFontSizeMultiplier={1.3}>
-        {formatMoney(setAsideMinor)}
+        {formatter.formatMoney(setAsideMinor)}
       </Text>
       <Text variant="caption" color="muted">
-        {unpaidYears.length === 0
-          ? 'Your tax reserve for earnings so far'
-          : `${formatMoney(currentYear.outstandingMinor)} for this year, plus unpaid tax`}
+        {describeSetAside(summary, country, formatter)}
       </Text>
     </Touchable>
   );

@@ -79,7 +79,7 @@ function ProfitTaxStep({ year }: StepProps): ReactNode {
       footnote={`${getRatesSource(settings, profile)}. ${year.incomeTax ? getRatesCaveat(profile) : ''}`}
     >
       {year.incomeTax ? (
-        <IncomeTaxRows incomeTax={year.incomeTax} />
+        <IncomeTaxRows incomeTax={year.incomeTax} rates={settings.rates} />
       ) : (
         <FigureRow
           label="Corporate tax"
@@ -174,7 +174,7 @@ export function ReserveSteps({ year }: StepProps): ReactNode {
         ))}
         <FigureRow
           variant="total"
-          label={year.hasEnded ? 'Still unpaid' : 'Set aside by today'}
+          label={year.hasEnded ? 'Still unpaid' : 'Set aside for this year'}
           amountMinor={year.outstandingMinor}
         />
       </FigureGroup>

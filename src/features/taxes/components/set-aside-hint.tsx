@@ -11,13 +11,16 @@ export function SetAsideHint({ setAside }: { setAside: PaymentSetAside | null })
   const taxLabel = getTaxLabel(useProfile().address.country, 'middle');
   if (setAside === null) return null;
 
-  const { salesTaxMinor, profitTaxMinor, totalMinor } = setAside;
+  const { salesTaxMinor, profitTaxMinor, totalMinor, needsOpeningProfit } = setAside;
+  const caveat = needsOpeningProfit
+    ? ' That may be too little until you enter your opening profit on the dashboard.'
+    : '';
   if (totalMinor === 0) {
     return (
       <Banner
         icon="shield-checkmark-outline"
         title="Nothing to put aside"
-        message="This payment adds nothing to your tax reserve."
+        message={`This payment adds nothing to your tax reserve.${caveat}`}
       />
     );
   }
@@ -29,7 +32,7 @@ export function SetAsideHint({ setAside }: { setAside: PaymentSetAside | null })
     <Banner
       icon="shield-checkmark-outline"
       title={`Put aside ${formatMoney(totalMinor)} of this payment`}
-      message={`${parts.filter(Boolean).join(' and ')}.`}
+      message={`${parts.filter(Boolean).join(' and ')}.${caveat}`}
     />
   );
 }

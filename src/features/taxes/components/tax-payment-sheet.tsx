@@ -10,18 +10,24 @@ import { SelectField } from '@/components/form/select-field';
 import { MoneyField } from '@/components/form/text-field';
 import { useFieldFormat, useZodForm } from '@/components/form/use-zod-form';
 import { showToast } from '@/components/toast';
-import { taxKindSchema, type TaxPayment } from '@/domain/records/tax-payment';
+import { taxKindSchema, type TaxKind, type TaxPayment } from '@/domain/records/tax-payment';
 import { formatTaxYear } from '@/domain/tax/tax-years';
 import { formatMoneyField } from '@/domain/validation/number-fields';
 import { useProfile } from '@/providers/profile-context';
 import { useRuntime } from '@/providers/runtime-context';
 import { useToday } from '@/providers/today-provider';
+import { useFormatter } from '@/providers/use-formatter';
+import { useLiveQuery } from '@/providers/use-live-query';
 
 import { useCurrentTaxYear } from '../hooks/use-tax-year';
 import { getTaxKindLabel } from '../labels';
 import { UnpaidYearSuggestion } from './unpaid-year-suggestion';
-import { listEarlierYears } from '../repositories/reserve';
-import { saveTaxPayment, type TaxPaymentInput } from '../repositories/tax-payments';
+import { getYearReserve, listEarlierYears } from '../repositories/reserve';
+import {
+  listApplicableTaxKinds,
+  saveTaxPayment,
+  type TaxPaymentInput,
+} from '../repositories/tax-payments';
 import { createTaxPaymentSchema } from '../validation/tax-payment-form';
 
 import type { ReactNode } from 'react';
@@ -37,6 +43,19 @@ export type EditedTaxPayment = Partial<TaxPayment> & Pick<TaxPayment, 'taxYear'>
 interface TaxPaymentSheetProps {
   taxPayment: EditedTaxPayment;
   onClose(): void;
+}
+
+/** Returns a hint with the reserve's amount for `kind` in `taxYear`, once a kind is chosen. */
+function useReservedAmountHint(kind: TaxKind | null, taxYear: number): string | undefined {
+  const today = useToday();
+  const { taxYearStart } = useProfile();
+  const { formatMoney } = useFormatter();
+  const { data: year } = useLiveQuery(['yearReserve', taxYear, today], (db) =>
+    getYearReserve(db, taxYear, today),
+  );
+  if (kind === null || year === undefined || year.input.settings.isSettled) return undefined;
+  const amountText = formatMoney(year.liabilities[kind].outstandingMinor);
+  return `Your reserve has ${amountText} of this tax for ${formatTaxYear(taxYear, taxYearStart)}.`;
 }
 
 export function TaxPaymentSheet({ taxPayment, onClose }: TaxPaymentSheetProps): ReactNode {
@@ -59,10 +78,12 @@ export function TaxPaymentSheet({ taxPayment, onClose }: TaxPaymentSheetProps): 
     control,
     name: ['direction', 'kind', 'taxYear'],
   });
-  const kindOptions = taxKindSchema.options.map((kind) => ({
-    value: kind,
-    label: getTaxKindLabel(kind, address.country),
-  }));
+  const amountHint = useReservedAmountHint(chosenKind, chosenYear);
+  const isNewPayment = id === undefined && direction === 'payment';
+  const { data: applicableKinds } = useLiveQuery(['applicableTaxKinds'], listApplicableTaxKinds);
+  const kindOptions = taxKindSchema.options
+    .filter((kind) => kind === taxPayment.kind || applicableKinds?.includes(kind))
+    .map((kind) => ({ value: kind, label: getTaxKindLabel(kind, address.country) }));
   const yearOptions = [...new Set([currentYear, ...listEarlierYears(currentYear), taxYear])].map(
     (year) => ({ value: year, label: formatTaxYear(year, taxYearStart) }),
   );
@@ -87,14 +108,19 @@ export function TaxPaymentSheet({ taxPayment, onClose }: TaxPaymentSheetProps): 
     <FormSheet title="Tax payment" form={form} onSave={savePayment} onClose={onClose}>
       <SegmentedField control={control} name="direction" label="Type" options={DIRECTION_OPTIONS} />
       <ChipField control={control} name="kind" label="Which tax" options={kindOptions} />
-      {id === undefined && direction === 'payment' && chosenKind !== null && (
+      {isNewPayment && chosenKind !== null && (
         <UnpaidYearSuggestion
           kind={chosenKind}
           taxYear={chosenYear}
           onAccept={(year) => form.setValue('taxYear', year)}
         />
       )}
-      <MoneyField control={control} name="amount" label="Amount" />
+      <MoneyField
+        control={control}
+        name="amount"
+        label="Amount"
+        hint={isNewPayment ? amountHint : undefined}
+      />
       <Columns minWidth={150}>
         <DateField control={control} name="date" label="Date" maxDate={today} />
         <SelectField control={control} name="taxYear" label="For tax year" options={yearOptions} />

@@ -37,6 +37,7 @@ const INCOME_TAX_FIELD_NAMES = [
   'solidarity',
   'class4Brackets',
   'selfEmployment',
+  'localTax',
 ] as const;
 
 /** Shows the fields of the chosen legal form, and those of the other while they hold an error. */

@@ -5,7 +5,8 @@ import { calculateReserve, type Reserve } from '@/domain/tax/reserve';
 import { loadInvoiceHistories } from '@/storage/projections/ledger';
 import { getProfile } from '@/storage/records';
 
-import { getYearReserve } from './reserve';
+import { findFirstLedgerDate } from './ledger-totals';
+import { getYearReserve, isOpeningProfitMissing } from './reserve';
 
 import type { Payment } from '@/domain/records/payment';
 import type { Database } from '@/storage/database';
@@ -21,6 +22,8 @@ export interface PaymentSetAside {
   /** Income or corporate tax. */
   profitTaxMinor: number;
   totalMinor: number;
+  /** True when `profitTaxMinor` may be too low, as the year's earlier profit is unknown. */
+  needsOpeningProfit: boolean;
 }
 
 function getOutstandingProfitTax({ liabilities }: Reserve): number {
@@ -72,5 +75,11 @@ export async function getPaymentSetAside(
     getOutstandingProfitTax(after) - getOutstandingProfitTax(before),
     Math.max(revenueMinor, 0),
   );
-  return { salesTaxMinor, profitTaxMinor, totalMinor: salesTaxMinor + profitTaxMinor };
+  return {
+    salesTaxMinor,
+    profitTaxMinor,
+    totalMinor: salesTaxMinor + profitTaxMinor,
+    needsOpeningProfit:
+      !before.hasEnded && isOpeningProfitMissing(before, await findFirstLedgerDate(db)),
+  };
 }

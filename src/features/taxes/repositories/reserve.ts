@@ -40,6 +40,8 @@ export interface ReserveSummary {
   setAsideMinor: number;
   /** True when the books begin in mid-year and the user has not entered the earlier profit. */
   needsOpeningProfit: boolean;
+  /** True when there is profit to tax and the user has not entered the local tax rate. */
+  needsLocalTaxRate: boolean;
 }
 
 /** Returns the finished years that can still have tax outstanding, newest first. */
@@ -96,9 +98,14 @@ export async function getYearReserve(
   return reserve;
 }
 
-function isOpeningProfitMissing(year: YearReserve, firstDate: IsoDate | null): boolean {
+export function isOpeningProfitMissing(year: YearReserve, firstDate: IsoDate | null): boolean {
   if (firstDate === null || year.input.settings.openingProfitMinor !== null) return false;
   return countDaysBetween(year.range.startDate, firstDate) >= MID_YEAR_START_DAYS;
+}
+
+function isLocalTaxRateMissing({ input, profitMinor }: YearReserve): boolean {
+  const { legalForm, rates } = input.settings;
+  return legalForm === 'sole' && profitMinor > 0 && rates.localTax?.rateE3 === null;
 }
 
 export async function getReserveSummary(db: Database, today: IsoDate): Promise<ReserveSummary> {
@@ -126,5 +133,17 @@ export async function getReserveSummary(db: Database, today: IsoDate): Promise<R
     unpaidMinor,
     setAsideMinor: currentYear.outstandingMinor + unpaidMinor,
     needsOpeningProfit: isOpeningProfitMissing(currentYear, firstDate),
+    needsLocalTaxRate: isLocalTaxRateMissing(currentYear),
   };
+}
+
+/** Returns one year's reserve. The current year comes with the unpaid years that add to it. */
+export async function getReserveWorking(
+  db: Database,
+  taxYear: number,
+  today: IsoDate,
+): Promise<{ year: YearReserve; unpaidYears: YearReserve[] }> {
+  const { currentYear, unpaidYears } = await getReserveSummary(db, today);
+  if (taxYear === currentYear.taxYear) return { year: currentYear, unpaidYears };
+  return { year: await getYearReserve(db, taxYear, today), unpaidYears: [] };
 }

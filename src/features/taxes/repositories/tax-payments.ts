@@ -1,9 +1,9 @@
 import { desc, inArray } from 'drizzle-orm';
 
+import { taxKindSchema, type TaxKind, type TaxPayment } from '@/domain/records/tax-payment';
 import { getRecord } from '@/storage/records';
-import { taxPayments } from '@/storage/schema/taxes';
+import { taxPayments, taxSettings } from '@/storage/schema/taxes';
 
-import type { TaxPayment } from '@/domain/records/tax-payment';
 import type { Database } from '@/storage/database';
 import type { Transaction } from '@/storage/transaction';
 
@@ -19,6 +19,18 @@ export async function listTaxPayments(
     .from(taxPayments)
     .where(inArray(taxPayments.taxYear, taxYears))
     .orderBy(desc(taxPayments.date), desc(taxPayments.createdAt));
+}
+
+/** Returns sales tax, and the tax on profit of each legal form that the business has had. */
+export async function listApplicableTaxKinds(db: Database): Promise<TaxKind[]> {
+  const rows = await db.selectDistinct({ legalForm: taxSettings.legalForm }).from(taxSettings);
+  const legalForms = rows.map((row) => row.legalForm);
+  const isApplicable = {
+    income: legalForms.includes('sole') || legalForms.length === 0,
+    corporate: legalForms.includes('corporation'),
+    sales: true,
+  };
+  return taxKindSchema.options.filter((kind) => isApplicable[kind]);
 }
 
 /** Creates a tax payment, or replaces the one with `taxPaymentId`. */

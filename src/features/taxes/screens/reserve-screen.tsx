@@ -7,12 +7,12 @@ import { Screen } from '@/components/screen';
 import { useToday } from '@/providers/today-provider';
 import { useLiveQuery } from '@/providers/use-live-query';
 
-import { ReserveHeadline } from '../components/reserve-headline';
+import { ReserveHeadline, UnpaidYearRows } from '../components/reserve-headline';
 import { ReserveSteps } from '../components/reserve-steps';
 import { TaxPaymentSheet } from '../components/tax-payment-sheet';
 import { TaxYearStepper } from '../components/tax-year-stepper';
 import { useCurrentTaxYear, useTaxYearParam } from '../hooks/use-tax-year';
-import { getYearReserve } from '../repositories/reserve';
+import { getReserveWorking } from '../repositories/reserve';
 import { getRateEditorHref } from '../routes';
 
 export function ReserveScreen(): ReactNode {
@@ -21,8 +21,8 @@ export function ReserveScreen(): ReactNode {
   const currentYear = useCurrentTaxYear();
   const [isPaymentOpen, setIsPaymentOpen] = useState(false);
   const query = useLiveQuery(
-    ['yearReserve', taxYear, today],
-    (db) => getYearReserve(db, taxYear, today),
+    ['reserveWorking', taxYear, today],
+    (db) => getReserveWorking(db, taxYear, today),
     { keepsPreviousData: true },
   );
   return (
@@ -45,9 +45,10 @@ export function ReserveScreen(): ReactNode {
       }
     >
       <QueryView query={query}>
-        {(year) => (
+        {({ year, unpaidYears }) => (
           <>
-            <ReserveHeadline year={year} />
+            <ReserveHeadline year={year} unpaidYears={unpaidYears} />
+            <UnpaidYearRows year={year} unpaidYears={unpaidYears} />
             <Button
               variant="secondary"
               label="Record a tax payment"

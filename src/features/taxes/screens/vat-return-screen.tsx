@@ -1,10 +1,13 @@
+import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 
 import { Banner } from '@/components/banner';
 import { QueryView } from '@/components/query-view';
 import { Screen } from '@/components/screen';
 import { getTaxLabel } from '@/domain/countries';
+import { sumBy } from '@/domain/decimal';
 import { getPeriod } from '@/domain/periods';
+import { dateSchema } from '@/domain/records/fields';
 import { CALENDAR_YEAR_START } from '@/domain/tax/tax-years';
 import { useProfile } from '@/providers/profile-context';
 import { useToday } from '@/providers/today-provider';
@@ -52,6 +55,13 @@ function SalesByRate({ range, vatReturn }: { range: DateRange; vatReturn: VatRet
           />
         );
       })}
+      {vatReturn.sales.length > 1 && (
+        <FigureRow
+          variant="total"
+          label="All sales"
+          amountMinor={sumBy(vatReturn.sales, (line) => line.netMinor)}
+        />
+      )}
     </FigureGroup>
   );
 }
@@ -79,7 +89,11 @@ function ReturnBoxes({ range, boxes }: { range: DateRange; boxes: ReturnBox[] })
 export function VatReturnScreen(): ReactNode {
   const { address, taxMode, vatBasis, vatPeriod } = useProfile();
   const today = useToday();
-  const [period, setPeriod] = useState(() => getPeriod(vatPeriod, today, CALENDAR_YEAR_START));
+  const { date } = useLocalSearchParams();
+  const initialDate = dateSchema.safeParse(date).data ?? today;
+  const [period, setPeriod] = useState(() =>
+    getPeriod(vatPeriod, initialDate, CALENDAR_YEAR_START),
+  );
   const query = useLiveQuery(['vatReturn', period], (db) => getVatReturn(db, period), {
     keepsPreviousData: true,
   });

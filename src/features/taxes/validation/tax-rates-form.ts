@@ -99,6 +99,7 @@ export function createTaxRatesSchema(format: FieldFormat) {
         minimumEarningsMinor: z.int(),
       })
       .nullable(),
+    localTax: z.object({ rateE3: createOptionalField(percent) }).nullable(),
     corporateRateE3: percent,
     distanceUnit: distanceUnitSchema,
     distanceRateE4: createUnitPriceField(format, { requiredMessage: 'Enter a rate, or 0.' }),

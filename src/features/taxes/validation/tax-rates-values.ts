@@ -54,6 +54,7 @@ export function toTaxRatesValues(
       additionalRateE3: formatPercent(selfEmployment.additionalRateE3),
       additionalThresholdMinor: formatThreshold(selfEmployment.additionalThresholdMinor),
     },
+    localTax: rates.localTax && { rateE3: formatPercent(rates.localTax.rateE3) },
     corporateRateE3: formatPercent(rates.corporateRateE3),
     distanceUnit: rates.distanceUnit,
     distanceRateE4: formatUnitPriceField(rates.distanceRateE4, format),
