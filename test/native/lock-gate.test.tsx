@@ -1,8 +1,9 @@
 import { beforeEach, expect, jest, test } from '@jest/globals';
 import { act, screen } from '@testing-library/react-native';
 import * as ScreenCapture from 'expo-screen-capture';
-import { AppState, BackHandler, Platform } from 'react-native';
+import { BackHandler, Platform } from 'react-native';
 
+import { emitAppState } from './support/app-state';
 import { openLifecycle, renderApp } from './support/render-app';
 import { openTestStore } from '../support/store';
 
@@ -23,14 +24,6 @@ const [hidePreview, showPreview] = Platform.select({
 });
 const authenticate = jest.fn();
 let runtime;
-
-function emitAppState(status) {
-  return act(async () => {
-    for (const [eventName, listener] of AppState.addEventListener.mock.calls) {
-      if (eventName === 'change') listener(status);
-    }
-  });
-}
 
 beforeEach(async () => {
   hidePreview.mockResolvedValue(undefined);
