@@ -40,6 +40,12 @@ test('full storage leaves an existing file readable', async () => {
   expect(await fileStore.readFile('receipt')).toEqual(BYTES);
 });
 
+test('a write that is truncated without an error counts as full storage', async () => {
+  jest.spyOn(File.prototype, 'size', 'get').mockReturnValueOnce(1);
+  await expect(fileStore.writeFile('receipt', BYTES)).rejects.toThrow('ENOSPC');
+  expect(readSandbox()).toEqual({});
+});
+
 test('the launch cleanup deletes photos and PDFs, and keeps other cached files', () => {
   writeCacheFile('Camera', 'receipt.jpg');
   writeCacheFile('Print', 'invoice.pdf');

@@ -9,7 +9,7 @@ import {
   shareSheet,
 } from '@/services/device/share-sheet';
 
-import { readSandbox } from './support/expo-file-system';
+import { File, readSandbox } from './support/expo-file-system';
 
 jest.mock('expo-sharing');
 jest.useFakeTimers();
@@ -54,6 +54,11 @@ test('deletes the copy at once when sharing fails', async () => {
   shareAsync.mockRejectedValue(new Error('Another share request is being processed now.'));
   await expect(shareSheet.shareFile(pdf)).rejects.toThrow('Another share request');
   expect(listCopies()).toEqual([]);
+});
+
+test('refuses to share a truncated copy', async () => {
+  jest.spyOn(File.prototype, 'size', 'get').mockReturnValueOnce(1);
+  await expect(shareSheet.shareFile(pdf)).rejects.toThrow('ENOSPC');
 });
 
 test('a launch deletes an expired copy', async () => {

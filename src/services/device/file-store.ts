@@ -7,6 +7,7 @@ import {
   deleteTemporaryEntry,
   ensureDirectory,
   SHARED_DIRECTORY_NAME,
+  writeAllBytes,
 } from './file-system';
 
 import type { FileStore } from '../services';
@@ -21,7 +22,7 @@ function createDirectoryStore(directory: Directory): FileStore {
       // Both calls are synchronous, so concurrent writes can share the partial file's name.
       const partialFile = new File(ensureDirectory(directory), PARTIAL_FILE_NAME);
       try {
-        partialFile.write(bytes);
+        writeAllBytes(partialFile, bytes);
       } catch (error) {
         deleteTemporaryEntry(partialFile);
         throw error;

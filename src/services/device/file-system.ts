@@ -10,6 +10,17 @@ export function ensureDirectory(directory: Directory): Directory {
   return directory;
 }
 
+/**
+ * On Android, `File.write` ignores the count that `FileChannel.write` returns, so it truncates the
+ * file without an error when storage fills up during the call.
+ */
+export function writeAllBytes(file: File, bytes: Uint8Array): void {
+  file.write(bytes);
+  if (file.size !== bytes.byteLength) {
+    throw new Error(`ENOSPC: wrote ${file.size} of ${bytes.byteLength} bytes`);
+  }
+}
+
 export function deleteIfExists(entry: File | Directory): void {
   if (entry.exists) entry.delete();
 }

@@ -1,7 +1,12 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
-import { deleteTemporaryEntry, ensureDirectory, SHARED_DIRECTORY_NAME } from './file-system';
+import {
+  deleteTemporaryEntry,
+  ensureDirectory,
+  SHARED_DIRECTORY_NAME,
+  writeAllBytes,
+} from './file-system';
 
 import type { ShareSheet } from '../services';
 
@@ -32,7 +37,7 @@ export const shareSheet: ShareSheet = {
     const directory = new Directory(Paths.cache, SHARED_DIRECTORY_NAME, String(Date.now()));
     try {
       const file = new File(ensureDirectory(directory), fileName);
-      file.write(bytes);
+      writeAllBytes(file, bytes);
       await shareAsync(file.uri, { mimeType, dialogTitle: fileName });
     } catch (error) {
       deleteTemporaryEntry(directory);
