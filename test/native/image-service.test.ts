@@ -1,10 +1,12 @@
+import { Buffer } from 'node:buffer';
+
 import { beforeEach, expect, jest, test } from '@jest/globals';
 import { ImageManipulator } from 'expo-image-manipulator';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 
 import { MAX_FILE_BYTES } from '@/domain/limits';
 import { deleteTemporaryFile } from '@/services/device/file-system';
-import { createImageService } from '@/services/device/image-service';
+import { createImageService, MAX_PNG_BYTES } from '@/services/device/image-service';
 
 import { readSandbox, writeCacheFile } from './support/expo-file-system';
 
@@ -50,6 +52,15 @@ test.each([
     bytes: Uint8Array.of(1, 2, 3),
     mimeType: expectedMimeType,
   });
+});
+
+test('encodes an image as JPEG when its PNG exceeds MAX_PNG_BYTES', async () => {
+  mockPickedAsset({ mimeType: 'image/webp' });
+  image.saveAsync.mockResolvedValueOnce({
+    uri: writeCacheFile('ImageManipulator', 'encoded'),
+    base64: Buffer.alloc(MAX_PNG_BYTES + 1).toString('base64'),
+  });
+  expect((await images.pickImage(options)).mimeType).toBe('image/jpeg');
 });
 
 test('scales the longer side down to maxDimensionPx', async () => {

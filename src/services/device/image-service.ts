@@ -9,6 +9,8 @@ import type { FileContent, ImageOptions, ImageService } from '../services';
 
 const JPEG_QUALITY = 0.8;
 const PHOTO_MIME_TYPES = ['image/jpeg', 'image/heic', 'image/heif'];
+/** A larger PNG is taken to be a photo, which can exceed MAX_FILE_BYTES in that format. */
+export const MAX_PNG_BYTES = 2_000_000;
 
 function throwUnreadableImage(error: unknown): never {
   if (isStorageFullError(error)) throw error;
@@ -67,8 +69,11 @@ export function createImageService(deleteTemporaryFile: (uri: string) => void): 
             'This image is larger than the limit of 10 MB. Choose a smaller one.',
           );
         }
-        const isPhoto = PHOTO_MIME_TYPES.includes(asset.mimeType ?? '');
-        return await encodeImage(asset.uri, isPhoto ? SaveFormat.JPEG : SaveFormat.PNG, options);
+        if (!PHOTO_MIME_TYPES.includes(asset.mimeType ?? '')) {
+          const png = await encodeImage(asset.uri, SaveFormat.PNG, options);
+          if (png.bytes.byteLength <= MAX_PNG_BYTES) return png;
+        }
+        return await encodeImage(asset.uri, SaveFormat.JPEG, options);
       } finally {
         deleteTemporaryFile(asset.uri);
       }
