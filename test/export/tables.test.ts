@@ -5,9 +5,9 @@ import { saveDraft } from '@/features/documents/repositories/drafts';
 import { EXPORT_PAGE_SIZE } from '@/features/export/repositories/ledger-rows';
 
 import { exportArchive, exportJournal, sumColumn } from './exports';
-import { buildCashEntry } from '../support/books';
+import { buildCashEntry, buildTrip } from '../support/books';
 import { openPrintingStore } from '../support/printing';
-import { buildExpense, buildLine } from '../support/records';
+import { buildExpense, buildLine, buildProfile } from '../support/records';
 
 const TWO_RATE_LINES = [buildLine(), buildLine({ vatRateE3: 7_000 })];
 
@@ -87,7 +87,7 @@ test('a foreign payment is in the home currency, beside its original amount', as
   ]);
 });
 
-test('the cashbook’s balance includes cash from before the period', async () => {
+test('the cashbook starts with the balance from before the period', async () => {
   const { runtime, store } = await openPrintingStore();
   await store.write(async (tx) => {
     await tx.saveRecord('cashEntry', buildCashEntry({ date: '2026-06-01', amountMinor: 30_000 }));
@@ -95,7 +95,34 @@ test('the cashbook’s balance includes cash from before the period', async () =
   });
 
   expect(await exportRows(runtime, 'cashbook.csv')).toMatchObject([
+    {
+      Date: '2027-01-01',
+      Description: 'Balance brought forward',
+      'Cash in': '',
+      Balance: '300,00',
+    },
     { Description: 'Timber yard', 'Cash in': '', 'Cash out': '238,00', Balance: '62,00' },
+  ]);
+});
+
+test('a tax year that spans two calendar years is named by both', async () => {
+  const { runtime, store } = await openPrintingStore();
+  const taxPayment = { id: 'tax', kind: 'income', taxYear: 2025, amountMinor: 900, createdAt: 0 };
+  await store.write(async (tx) => {
+    await tx.saveRecord('profile', buildProfile({ taxYearStart: '04-06' }));
+    await tx.saveRecord('taxPayment', { ...taxPayment, date: '2027-01-05' });
+  });
+
+  expect(await exportRows(runtime, 'tax-payments.csv')).toMatchObject([{ 'Tax year': '2025/26' }]);
+  expect(await exportJournal(runtime)).toMatchObject([{ Description: 'Income tax 2025/26' }]);
+});
+
+test('the journal gives a trip’s distance beside its deduction', async () => {
+  const { runtime, store } = await openPrintingStore();
+  await store.write((tx) => tx.saveRecord('trip', buildTrip({ distanceE3: 12_500 })));
+
+  expect(await exportJournal(runtime)).toMatchObject([
+    { Distance: '12,5', Unit: 'km', Profit: '-3,75' },
   ]);
 });
 

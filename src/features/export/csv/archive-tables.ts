@@ -1,4 +1,5 @@
 import { DISTANCE_SCALE } from '@/domain/decimal';
+import { formatTaxYear } from '@/domain/tax/tax-years';
 import { getTaxKindLabel } from '@/features/taxes/labels';
 
 import { defineTable, type CsvTable } from './csv-writer';
@@ -10,6 +11,28 @@ import type { ExportRecords } from '../repositories/export-records';
 
 export const MISSING_FILES_PATH = 'missing-files.csv';
 
+function defineCashbookTable(
+  { openingCash, cashbook }: ExportRecords,
+  { currency, toMoneyCell }: TableContext,
+): CsvTable {
+  const openingRow = {
+    date: openingCash.date,
+    description: 'Balance brought forward',
+    invoiceNumber: null,
+    changeMinor: 0,
+    balanceAfterMinor: openingCash.balanceMinor,
+  };
+  return defineTable(openingCash.balanceMinor === 0 ? cashbook : [openingRow, ...cashbook], {
+    Date: (row) => row.date,
+    Description: (row) => row.description,
+    Invoice: (row) => row.invoiceNumber,
+    'Cash in': (row) => (row.changeMinor > 0 ? toMoneyCell(row.changeMinor) : null),
+    'Cash out': (row) => (row.changeMinor < 0 ? toMoneyCell(-row.changeMinor) : null),
+    Balance: (row) => toMoneyCell(row.balanceAfterMinor),
+    Currency: () => currency,
+  });
+}
+
 /** Returns the tables of a ZIP export, by file name. */
 export function defineArchiveTables(
   records: ExportRecords,
@@ -20,15 +43,7 @@ export function defineArchiveTables(
     'invoices.csv': defineInvoiceTable(records.invoices, context),
     'payments.csv': definePaymentTable(records.payments, context),
     'expenses.csv': defineExpenseTable(records.costs, context),
-    'cashbook.csv': defineTable(records.cashbook, {
-      Date: (row) => row.date,
-      Description: (row) => row.description,
-      Invoice: (row) => row.invoiceNumber,
-      'Cash in': (row) => (row.direction === 'in' ? toMoneyCell(row.changeMinor) : null),
-      'Cash out': (row) => (row.direction === 'out' ? toMoneyCell(-row.changeMinor) : null),
-      Balance: (row) => toMoneyCell(row.balanceAfterMinor),
-      Currency: () => currency,
-    }),
+    'cashbook.csv': defineCashbookTable(records, context),
     'trips.csv': defineTable(records.trips, {
       Date: (trip) => trip.date,
       Start: (trip) => trip.start,
@@ -50,7 +65,7 @@ export function defineArchiveTables(
     'tax-payments.csv': defineTable(records.taxPayments, {
       Date: (payment) => payment.date,
       Tax: (payment) => getTaxKindLabel(payment.kind, country),
-      'Tax year': (payment) => toNumberCell(payment.taxYear),
+      'Tax year': (payment) => formatTaxYear(payment.taxYear, records.profile.taxYearStart),
       Amount: (payment) => toMoneyCell(payment.amountMinor),
       Currency: () => currency,
     }),

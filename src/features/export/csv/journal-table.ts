@@ -1,4 +1,5 @@
-import { PERCENT_SCALE } from '@/domain/decimal';
+import { DISTANCE_SCALE, PERCENT_SCALE } from '@/domain/decimal';
+import { formatTaxYear } from '@/domain/tax/tax-years';
 import { CATEGORY_LABELS, getTaxKindLabel } from '@/features/taxes/labels';
 
 import { defineTable, type CsvTable } from './csv-writer';
@@ -8,7 +9,7 @@ import { toNumberCell, type TableContext } from './table-context';
 import type { ExportRecords } from '../repositories/export-records';
 import type { CostRow, SalesRow } from '../repositories/ledger-rows';
 import type { IsoDate } from '@/domain/dates';
-import type { PaymentMethod } from '@/domain/records/fields';
+import type { DistanceUnit, PaymentMethod } from '@/domain/records/fields';
 
 interface JournalRow {
   date: IsoDate;
@@ -23,6 +24,8 @@ interface JournalRow {
   grossMinor?: number;
   /** The signed effect on the period's profit. */
   profitMinor?: number;
+  distanceE3?: number;
+  distanceUnit?: DistanceUnit;
 }
 
 function toJournalRow(row: SalesRow | CostRow): JournalRow {
@@ -60,11 +63,13 @@ function listJournalRows(records: ExportRecords, country: string): JournalRow[] 
       description: row.vendor,
       profitMinor: -row.netMinor,
     })),
-    ...records.trips.map(({ date, start, destination, purpose, deductionMinor }) => ({
-      date,
+    ...records.trips.map((trip) => ({
+      date: trip.date,
       type: 'Trip',
-      description: [`${start} – ${destination}`, purpose].filter(Boolean).join(': '),
-      profitMinor: -deductionMinor,
+      description: [`${trip.start} – ${trip.destination}`, trip.purpose].filter(Boolean).join(': '),
+      profitMinor: -trip.deductionMinor,
+      distanceE3: trip.distanceE3,
+      distanceUnit: trip.distanceUnit,
     })),
     ...records.homeOfficeDays.map(({ date, deductionMinor }) => ({
       date,
@@ -81,7 +86,7 @@ function listJournalRows(records: ExportRecords, country: string): JournalRow[] 
     ...records.taxPayments.map(({ date, kind, taxYear, amountMinor }) => ({
       date,
       type: 'Tax payment',
-      description: `${getTaxKindLabel(kind, country)} ${taxYear}`,
+      description: `${getTaxKindLabel(kind, country)} ${formatTaxYear(taxYear, records.profile.taxYearStart)}`,
       grossMinor: amountMinor,
     })),
   ];
@@ -108,5 +113,7 @@ export function defineJournalTable(records: ExportRecords, context: TableContext
     Gross: (row) => toMoneyCell(row.grossMinor ?? null),
     Profit: (row) => toMoneyCell(row.profitMinor ?? null),
     Currency: () => currency,
+    Distance: (row) => toNumberCell(row.distanceE3 ?? null, DISTANCE_SCALE),
+    Unit: (row) => row.distanceUnit ?? null,
   });
 }

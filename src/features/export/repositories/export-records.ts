@@ -10,6 +10,7 @@ import {
   type HomeOfficeDeduction,
   type TripDeduction,
 } from '@/features/taxes/repositories/deductions';
+import { getOpeningCashBalance } from '@/storage/projections/cashbook';
 import { getProfile } from '@/storage/records';
 import { homeOfficeDays, trips } from '@/storage/schema/books';
 import { cashMovements } from '@/storage/schema/cashbook';
@@ -26,7 +27,7 @@ import {
 } from './ledger-rows';
 
 import type { Checkpoint } from '../checkpoint';
-import type { DateRange } from '@/domain/dates';
+import type { DateRange, IsoDate } from '@/domain/dates';
 import type { Profile } from '@/domain/records/profile';
 import type { TaxPayment } from '@/domain/records/tax-payment';
 import type { LedgerAccount } from '@/domain/tax/ledger';
@@ -36,6 +37,8 @@ import type { Cursor, Page } from '@/storage/paging';
 /** The records of a period, each list oldest first. */
 export interface ExportRecords {
   profile: Profile;
+  /** The cash balance at the start of the period's first day. */
+  openingCash: { date: IsoDate; balanceMinor: number };
   invoices: SalesRow[];
   payments: SalesRow[];
   costs: CostRow[];
@@ -45,7 +48,7 @@ export interface ExportRecords {
   taxPayments: TaxPayment[];
 }
 
-export type RecordCounts = Record<Exclude<keyof ExportRecords, 'profile'>, number>;
+export type RecordCounts = Record<Exclude<keyof ExportRecords, 'profile' | 'openingCash'>, number>;
 
 async function collectPages<Row>(
   listPage: (cursor: Cursor) => Promise<Page<Row>>,
@@ -86,6 +89,10 @@ export async function loadExportRecords(
   const cashbookOptions = { range, direction: 'asc', pageSize: EXPORT_PAGE_SIZE } as const;
   return {
     profile: await getProfile(db),
+    openingCash: {
+      date: range.startDate,
+      balanceMinor: await getOpeningCashBalance(db, range.startDate),
+    },
     invoices: await loadSalesRows('invoiced'),
     payments: await loadSalesRows('paid'),
     costs: await collectPages((cursor) => listCostRows(db, range, cursor), checkpoint),

@@ -1,3 +1,4 @@
+import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 
 import { Button } from '@/components/button';
@@ -5,11 +6,12 @@ import { OptionRow } from '@/components/picker-sheet';
 import { QueryView } from '@/components/query-view';
 import { RowGroup } from '@/components/row';
 import { Screen } from '@/components/screen';
-import { getPeriod } from '@/domain/periods';
+import { getPeriod, type Period } from '@/domain/periods';
 import { PeriodPicker } from '@/features/taxes/components/period-picker';
 import { useProfile } from '@/providers/profile-context';
 import { useToday } from '@/providers/today-provider';
 import { useLiveQuery } from '@/providers/use-live-query';
+import { useSnapshotQuery } from '@/providers/use-snapshot-query';
 
 import { ExportResult } from '../components/export-result';
 import { RecordSummary } from '../components/record-summary';
@@ -17,6 +19,7 @@ import { TaskProgress } from '../components/task-progress';
 import { useExport } from '../hooks/use-export';
 import { FORMAT_LABELS, type ExportFormat } from '../repositories/export-plan';
 import { countExportRecords } from '../repositories/export-records';
+import { getFullPeriod } from '../repositories/full-period';
 
 import type { Option } from '@/components/option';
 
@@ -33,10 +36,10 @@ const FORMAT_OPTIONS: Option<ExportFormat>[] = [
   },
 ];
 
-export function ExportScreen(): ReactNode {
+function ExportForm({ initialPeriod }: { initialPeriod: Period }): ReactNode {
   const { taxYearStart } = useProfile();
   const today = useToday();
-  const [period, setPeriod] = useState(() => getPeriod('year', today, taxYearStart));
+  const [period, setPeriod] = useState(initialPeriod);
   const [format, setFormat] = useState<ExportFormat>('zip');
   const controller = useExport();
   const { progressStore, partStates, startExport, cancelTask } = controller;
@@ -86,5 +89,20 @@ export function ExportScreen(): ReactNode {
       <QueryView query={countsQuery}>{(counts) => <RecordSummary counts={counts} />}</QueryView>
       {partStates.length > 0 && <ExportResult controller={controller} />}
     </Screen>
+  );
+}
+
+/** Starts with the current tax year or, given the route parameter `period=all`, with every year. */
+export function ExportScreen(): ReactNode {
+  const { period } = useLocalSearchParams<{ period?: string }>();
+  const { taxYearStart } = useProfile();
+  const today = useToday();
+  const query = useSnapshotQuery(['exportPeriod', period], async (db) =>
+    period === 'all' ? getFullPeriod(db, today) : getPeriod('year', today, taxYearStart),
+  );
+  return (
+    <QueryView query={query} screenTitle="Export">
+      {(initialPeriod) => <ExportForm initialPeriod={initialPeriod} />}
+    </QueryView>
   );
 }
