@@ -46,6 +46,8 @@ const GERMAN_LANGUAGE_COUNTRIES = createCodeSet('AT CH DE LI');
 const SALES_TAX_COUNTRIES = createCodeSet('MY PR US');
 /** Countries whose first English alias, such as `China`, is the name in everyday use. */
 const SHORT_NAME_COUNTRIES = createCodeSet('CN GM IR MK RU TW TZ US');
+/** A sole trader's tax id there (UTR, PPSN, SSN) is confidential, and invoices do not need it. */
+const CONFIDENTIAL_TAX_ID_COUNTRIES = createCodeSet('GB IE PR US');
 const MILE_COUNTRIES = createCodeSet('GB US');
 const DECIMAL_COMMA_COUNTRIES = createCodeSet(
   'AD AL AR AT BA BE BG BO BR BY CL CO CR CY CZ DE DK EC EE ES FI FR GR HR HU ID IS IT LT LU LV ' +
@@ -103,8 +105,7 @@ export function getCountry(code: string): Country {
     distanceUnit: MILE_COUNTRIES.has(code) ? 'mi' : 'km',
     taxYearStart: TAX_YEAR_STARTS[code] ?? '01-01',
     isEuMember: EU_MEMBERS.has(code),
-    // A US sole proprietor's tax id is often a Social Security number.
-    printsTaxId: code !== 'US',
+    printsTaxId: !CONFIDENTIAL_TAX_ID_COUNTRIES.has(code),
     exemptionNote: EXEMPTION_NOTES[code] ?? DEFAULT_EXEMPTION_NOTES[taxName],
     decimalMark: hasDecimalComma ? ',' : '.',
     csvSeparator: hasDecimalComma || POINT_AND_SEMICOLON_COUNTRIES.has(code) ? ';' : ',',

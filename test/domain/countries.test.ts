@@ -47,3 +47,7 @@ test.each([
     expect(getCountry(code)).toMatchObject({ decimalMark, csvSeparator });
   },
 );
+
+test.each(['GB', 'IE', 'US'])('a tax id in %s is not printed by default', (code) => {
+  expect(getCountry(code).printsTaxId).toBe(false);
+});

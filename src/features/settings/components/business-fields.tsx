@@ -25,11 +25,20 @@ export function BusinessNameField(): ReactNode {
 
 export function TaxIdFields(): ReactNode {
   const { control } = useFormContext<BusinessFormValues>();
-  const [country, vatId] = useWatch({ control, name: ['address.country', 'vatId'] });
+  const [country, vatId, printsTaxId] = useWatch({
+    control,
+    name: ['address.country', 'vatId', 'printsTaxId'],
+  });
   const hasVatId = getCountry(country).taxName === 'vat' || vatId !== '';
   return (
     <Columns minWidth={160}>
-      <TextField control={control} name="taxId" label="Tax ID" kind="code" />
+      <TextField
+        control={control}
+        name="taxId"
+        label="Tax ID"
+        kind="code"
+        hint={printsTaxId ? undefined : 'Not printed on documents.'}
+      />
       {hasVatId && <TextField control={control} name="vatId" label="VAT ID" kind="code" />}
     </Columns>
   );

@@ -1,3 +1,6 @@
+import { useWatch } from 'react-hook-form';
+
+import { Banner } from '@/components/banner';
 import { AddressFields } from '@/components/form/address-fields';
 import { SwitchField } from '@/components/form/choice-fields';
 import { TextField } from '@/components/form/text-field';
@@ -25,11 +28,18 @@ export function BusinessScreen(): ReactNode {
     printsTaxId,
   });
   const { control } = form;
+  const isCountryChanged = useWatch({ control, name: 'address.country' }) !== address.country;
 
   return (
     <SettingsForm title="Business profile" form={form} command={saveBusinessDetails}>
       <BusinessNameField />
       <AddressFields control={control} />
+      {isCountryChanged && (
+        <Banner
+          tone="warning"
+          message="Another country can change your tax rates and reserve. Your currency and tax year stay as they are, so check all three after saving."
+        />
+      )}
       <SectionHeading title="Contact" />
       <TextField control={control} name="email" label="E-mail" kind="email" autoComplete="email" />
       <TextField control={control} name="phone" label="Phone" kind="phone" autoComplete="tel" />
