@@ -48,7 +48,12 @@ export function parseNumberInput(text: string, options: NumberInputOptions): Num
   const [, outerSign, innerSign, digits] = NUMBER_WITH_UNIT.exec(normaliseInput(text)) ?? [];
   if (digits === undefined || !/\d/.test(digits) || (outerSign && innerSign)) return INVALID_NUMBER;
 
-  const { integer, mark, fraction } = splitAtDecimalMark(digits);
+  // A field without decimals leaves "45,120" one meaning, unless "," is the device's decimal mark.
+  const isGroupedWholeNumber =
+    options.scale === 0 && GROUPED_INTEGER.test(digits) && !digits.includes(options.decimalMark);
+  const { integer, mark, fraction } = splitAtDecimalMark(
+    isGroupedWholeNumber ? digits.replace(/\D/g, '') : digits,
+  );
   const isGrouped = GROUPED_INTEGER.test(integer);
   if (!isGrouped && !/^\d*$/.test(integer)) return INVALID_NUMBER;
 

@@ -67,6 +67,13 @@ test('refuses the other mark before three digits as ambiguous', () => {
   expect(parseText('1,234')).toBe('Type 1234 without the separator, or 1.234 for a decimal.');
 });
 
+test.each([
+  ['45,120', '.'],
+  ['45.120', ','],
+])('reads %s as grouped in a field without decimals', (text, decimalMark) => {
+  expect(parseText(text, { scale: 0, decimalMark })).toBe('45120');
+});
+
 test('refuses more decimals than the scale', () => {
   expect(parseText('1.2345', { scale: 2 })).toBe('Use at most 2 decimals.');
 });

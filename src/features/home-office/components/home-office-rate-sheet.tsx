@@ -3,9 +3,11 @@ import { z } from 'zod';
 import { FormSheet } from '@/components/form/form-sheet';
 import { MoneyField } from '@/components/form/text-field';
 import { useFieldFormat, useZodForm } from '@/components/form/use-zod-form';
+import { formatTaxYear } from '@/domain/tax/tax-years';
 import { createMoneyField, formatMoneyField } from '@/domain/validation/number-fields';
 import { createOptionalField } from '@/domain/validation/text-fields';
 import { updateTaxRates } from '@/features/taxes/repositories/tax-settings';
+import { useProfile } from '@/providers/profile-context';
 import { useRuntime } from '@/providers/runtime-context';
 
 import type { TaxRates } from '@/domain/records/tax-settings';
@@ -23,6 +25,7 @@ export function HomeOfficeRateSheet({
   onClose,
 }: HomeOfficeRateSheetProps): ReactNode {
   const { store } = useRuntime();
+  const yearLabel = formatTaxYear(taxYear, useProfile().taxYearStart);
   const format = useFieldFormat();
   const schema = z.object({
     dailyRate: createMoneyField(format),
@@ -40,7 +43,7 @@ export function HomeOfficeRateSheet({
   }
 
   return (
-    <FormSheet title="Home office rate" form={form} onSave={saveRates} onClose={onClose}>
+    <FormSheet title={`Home office ${yearLabel}`} form={form} onSave={saveRates} onClose={onClose}>
       <MoneyField
         control={form.control}
         name="dailyRate"

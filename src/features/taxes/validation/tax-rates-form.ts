@@ -3,11 +3,11 @@ import { z } from 'zod';
 import { DISTANCE_SCALE } from '@/domain/decimal';
 import { distanceUnitSchema } from '@/domain/records/fields';
 import { legalFormSchema, type Bracket } from '@/domain/records/tax-settings';
+import { createDistanceRateField } from '@/domain/validation/distance-rate-field';
 import {
   createDecimalField,
   createMoneyField,
   createPercentField,
-  createUnitPriceField,
   formatMoneyField,
   type FieldFormat,
 } from '@/domain/validation/number-fields';
@@ -59,7 +59,7 @@ function createDistanceTierSchema(format: FieldFormat) {
       aboveDistanceE3: createOptionalField(
         createDecimalField(format, DISTANCE_SCALE, { sign: 'positive' }),
       ),
-      rateE4: createOptionalField(createUnitPriceField(format)),
+      rateE4: createOptionalField(createDistanceRateField(format)),
     })
     .transform(({ aboveDistanceE3, rateE4 }, context) => {
       if (aboveDistanceE3 !== null && rateE4 !== null) return { aboveDistanceE3, rateE4 };
@@ -102,7 +102,7 @@ export function createTaxRatesSchema(format: FieldFormat) {
     localTax: z.object({ rateE3: createOptionalField(percent) }).nullable(),
     corporateRateE3: percent,
     distanceUnit: distanceUnitSchema,
-    distanceRateE4: createUnitPriceField(format, { requiredMessage: 'Enter a rate, or 0.' }),
+    distanceRateE4: createDistanceRateField(format),
     secondDistanceTier: createDistanceTierSchema(format),
     homeOfficeDailyRateMinor: money,
     homeOfficeCapMinor: createOptionalField(money),

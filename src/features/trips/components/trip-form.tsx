@@ -7,9 +7,12 @@ import { FormScreen } from '@/components/form/form-screen';
 import { TextField } from '@/components/form/text-field';
 import { useFieldFormat, useZodForm } from '@/components/form/use-zod-form';
 import { showToast } from '@/components/toast';
+import { getTaxYear } from '@/domain/dates';
+import { useProfile } from '@/providers/profile-context';
 import { useRuntime } from '@/providers/runtime-context';
 import { useToday } from '@/providers/today-provider';
 
+import { selectTripYear } from '../hooks/use-trip-year';
 import { saveTrip } from '../repositories/trips';
 import {
   createTripFormSchema,
@@ -36,6 +39,7 @@ interface TripFormProps {
 
 export function TripForm({ trip, latestTrip, distanceUnit }: TripFormProps): ReactNode {
   const { store } = useRuntime();
+  const { taxYearStart } = useProfile();
   const format = useFieldFormat();
   const today = useToday();
   const form = useZodForm(
@@ -49,6 +53,7 @@ export function TripForm({ trip, latestTrip, distanceUnit }: TripFormProps): Rea
     await store.write((tx) =>
       saveTrip(tx, { ...fields, distanceUnit, id: trip?.id ?? tx.createId() }),
     );
+    selectTripYear(getTaxYear(fields.date, taxYearStart));
     showToast('Trip saved');
   }
 

@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import { useState, type ReactNode } from 'react';
 
 import { Button } from '@/components/button';
 import { List } from '@/components/list';
@@ -7,20 +6,21 @@ import { QueryView } from '@/components/query-view';
 import { Row } from '@/components/row';
 import { RowAmount } from '@/components/row-amount';
 import { Screen } from '@/components/screen';
-import { getTaxYear, getTaxYearRange } from '@/domain/dates';
+import { getTaxYearRange } from '@/domain/dates';
 import { formatTaxYear } from '@/domain/tax/tax-years';
 import { PeriodStepper } from '@/features/taxes/components/period-stepper';
 import { getYearDeductions } from '@/features/taxes/repositories/deductions';
 import { useProfile } from '@/providers/profile-context';
-import { useToday } from '@/providers/today-provider';
 import { useFormatter } from '@/providers/use-formatter';
 import { useLiveList, useLiveQuery } from '@/providers/use-live-query';
 
 import { formatDistance } from '../components/distance-labels';
 import { TripSummary } from '../components/trip-summary';
+import { selectTripYear, useTripYear } from '../hooks/use-trip-year';
 import { listTrips } from '../repositories/trips';
 
 import type { Trip } from '@/domain/records/trip';
+import type { ReactNode } from 'react';
 
 function openNewTrip(): void {
   router.navigate('/edit-trip');
@@ -45,7 +45,7 @@ function TripRow({ trip }: { trip: Trip }): ReactNode {
 
 export function TripsScreen(): ReactNode {
   const { taxYearStart } = useProfile();
-  const [taxYear, setTaxYear] = useState(getTaxYear(useToday(), taxYearStart));
+  const taxYear = useTripYear();
   const range = getTaxYearRange(taxYear, taxYearStart);
   const yearLabel = formatTaxYear(taxYear, taxYearStart);
   const list = useLiveList(['trips', range], (db, cursor) => listTrips(db, range, cursor));
@@ -73,8 +73,8 @@ export function TripsScreen(): ReactNode {
         <PeriodStepper
           unit="year"
           title={yearLabel}
-          onPrevious={() => setTaxYear(taxYear - 1)}
-          onNext={() => setTaxYear(taxYear + 1)}
+          onPrevious={() => selectTripYear(taxYear - 1)}
+          onNext={() => selectTripYear(taxYear + 1)}
         />
       }
     >
