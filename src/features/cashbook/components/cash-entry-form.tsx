@@ -7,6 +7,7 @@ import { FormScreen } from '@/components/form/form-screen';
 import { MoneyField, TextField } from '@/components/form/text-field';
 import { useFieldFormat, useZodForm } from '@/components/form/use-zod-form';
 import { Row, RowGroup } from '@/components/row';
+import { Text } from '@/components/text';
 import { showToast } from '@/components/toast';
 import { formatMoneyField } from '@/domain/validation/number-fields';
 import { useRuntime } from '@/providers/runtime-context';
@@ -25,6 +26,29 @@ const DIRECTION_OPTIONS = [
   { value: 'in', label: 'Cash in' },
   { value: 'out', label: 'Cash out' },
 ];
+
+const PROFIT_NOTE =
+  'A cash entry is neither revenue nor a cost, so it doesn’t change your profit or tax.';
+
+/** For a new entry only. A stored entry would remain, and its cash would count twice. */
+function SaleAndPurchaseLinks(): ReactNode {
+  return (
+    <RowGroup title="Sale or purchase?" footnote={PROFIT_NOTE}>
+      <Row
+        icon="document-text-outline"
+        title="Invoice a sale"
+        subtitle="Then record its payment as cash"
+        onPress={() => router.replace('/edit-document?type=invoice')}
+      />
+      <Row
+        icon="receipt-outline"
+        title="Record a purchase"
+        subtitle="As an expense paid in cash"
+        onPress={() => router.replace('/edit-expense?method=cash')}
+      />
+    </RowGroup>
+  );
+}
 
 /** `entry` is a stored entry, or the initial values of a new one, which has no id. */
 export function CashEntryForm({ entry }: { entry: Partial<CashEntry> }): ReactNode {
@@ -95,23 +119,13 @@ export function CashEntryForm({ entry }: { entry: Partial<CashEntry> }): ReactNo
         label="Description"
         placeholder="Opening balance, paid into bank…"
       />
-      <RowGroup
-        title="Sale or purchase?"
-        footnote="A cash entry is neither revenue nor a cost, so it doesn’t change your profit or tax."
-      >
-        <Row
-          icon="document-text-outline"
-          title="Invoice a sale"
-          subtitle="Then record its payment as cash"
-          onPress={() => router.replace('/edit-document?type=invoice')}
-        />
-        <Row
-          icon="receipt-outline"
-          title="Record a purchase"
-          subtitle="As an expense paid in cash"
-          onPress={() => router.replace('/edit-expense?method=cash')}
-        />
-      </RowGroup>
+      {entryId === undefined ? (
+        <SaleAndPurchaseLinks />
+      ) : (
+        <Text variant="small" color="muted">
+          {PROFIT_NOTE}
+        </Text>
+      )}
     </FormScreen>
   );
 }

@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 
+import { Banner } from '@/components/banner';
 import { Columns } from '@/components/columns';
 import { SegmentedField } from '@/components/form/choice-fields';
 import { DateField } from '@/components/form/date-field';
@@ -9,12 +10,14 @@ import { SelectField } from '@/components/form/select-field';
 import { TextField } from '@/components/form/text-field';
 import { useFieldFormat, useZodForm } from '@/components/form/use-zod-form';
 import { showToast } from '@/components/toast';
+import { describeError } from '@/domain/errors';
 import { canReclaimVat } from '@/domain/expenses';
 import { expenseCategorySchema, type Expense } from '@/domain/records/expense';
 import { CATEGORY_LABELS } from '@/features/taxes/labels';
 import { useProfile } from '@/providers/profile-context';
 import { useRuntime } from '@/providers/runtime-context';
 import { useToday } from '@/providers/today-provider';
+import { useFormatter } from '@/providers/use-formatter';
 
 import { ExpenseAmountFields } from './expense-amount-fields';
 import { ReceiptField, type ReceiptValue } from './receipt-field';
@@ -50,6 +53,7 @@ export function ExpenseForm({
 }: ExpenseFormProps): ReactNode {
   const runtime = useRuntime();
   const profile = useProfile();
+  const formatter = useFormatter();
   const format = useFieldFormat();
   const today = useToday();
   const saveExpense = useSaveExpense();
@@ -60,6 +64,7 @@ export function ExpenseForm({
       ? { isChanged: true, image: scannedImage }
       : { isChanged: false, fileId: expense?.receiptFileId ?? null },
   );
+  const [receiptError, setReceiptError] = useState<string | null>(null);
   const [isDatePicked, setIsDatePicked] = useState(false);
   const form = useZodForm(
     createExpenseFormSchema(format),
@@ -70,9 +75,16 @@ export function ExpenseForm({
   const { control } = form;
 
   async function submitExpense(fields: ExpenseFormOutput): Promise<boolean> {
+    setReceiptError(null);
     const isSaved = await saveExpense({ ...fields, id: expenseId });
     if (!isSaved) return false;
-    if (receipt.isChanged) await saveReceipt(runtime, expenseId, receipt.image);
+    try {
+      if (receipt.isChanged) await saveReceipt(runtime, expenseId, receipt.image);
+    } catch (error) {
+      // A user who missed a toast would take the expense for unsaved, and enter it again.
+      setReceiptError(describeError(error, formatter));
+      return false;
+    }
     showToast('Expense saved');
     return true;
   }
@@ -83,6 +95,7 @@ export function ExpenseForm({
       form={form}
       hasUnsavedInput={receipt.isChanged}
       onSave={submitExpense}
+      footer={receiptError !== null && <Banner tone="danger" message={receiptError} />}
       deletion={
         expense === null
           ? undefined
