@@ -83,3 +83,13 @@ test('holds the home-office deduction at the cap that the user sets', async ({ a
 
   await expect(page.getByLabel('Deduction $12.00')).toBeVisible();
 });
+
+test('the trip list moves to the year of a saved trip', async ({ app, page }) => {
+  await app.open({ path: '/trips' });
+  await getButton(page, 'Previous year').click();
+  await getButton(page, 'Log a trip').click();
+  await fillFields(page, { Start: 'Home', Destination: 'Otley', Purpose: 'Job', Distance: '20' });
+  await getButton(page, 'Save').click();
+
+  await expect(getButton(page, /^Otley/)).toBeVisible();
+});
