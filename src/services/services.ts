@@ -75,8 +75,8 @@ export interface ImageOptions {
 }
 
 /**
- * Photos are encoded as JPEG; other images as PNG, which keeps their transparency. A file that is
- * not an image or exceeds MAX_FILE_BYTES is refused with a RuleError.
+ * Photos and large images are encoded as JPEG; others as PNG, which keeps their transparency. A file
+ * that is not an image or exceeds MAX_FILE_BYTES is refused with a RuleError.
  */
 export interface ImageService {
   /** Opens the photo library. Resolves to null when the user cancels. */
