@@ -1,4 +1,3 @@
-import { isSEPACountry } from 'ibantools';
 import { useState, type ReactNode } from 'react';
 import { useFormContext } from 'react-hook-form';
 
@@ -10,6 +9,7 @@ import {
   PaymentDetailsField,
   TaxIdFields,
 } from '@/features/settings/components/business-fields';
+import { usesIbanDomestically } from '@/features/settings/validation/bank-form';
 
 import { StepHeading } from './step-screen';
 
@@ -19,8 +19,7 @@ export function BusinessStep(): ReactNode {
   const { control, getValues } = useFormContext<BusinessStepValues>();
   // Text typed before a change of country stays visible, as it will be saved.
   const [{ address, iban, paymentDetails }] = useState(() => getValues());
-  // The UK has IBANs, but domestic payments use a sort code and account number.
-  const usesIban = isSEPACountry(address.country) && address.country !== 'GB';
+  const usesIban = usesIbanDomestically(address.country);
 
   return (
     <>

@@ -1,9 +1,14 @@
-import { isValidBIC, validateIBAN, ValidationErrorsIBAN } from 'ibantools';
+import { isSEPACountry, isValidBIC, validateIBAN, ValidationErrorsIBAN } from 'ibantools';
 import { z } from 'zod';
 
 import { createTextField } from '@/domain/validation/text-fields';
 
 const SEPARATORS = /[\s.:\-\u200b-\u2015\u202a-\u202e]/g;
+
+/** The UK has IBANs, but its domestic payments use a sort code and account number. */
+export function usesIbanDomestically(country: string): boolean {
+  return isSEPACountry(country) && country !== 'GB';
+}
 
 function normaliseCode(text: string): string {
   return text.normalize('NFKC').toUpperCase().replace(SEPARATORS, '');
