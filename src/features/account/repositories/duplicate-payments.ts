@@ -1,4 +1,4 @@
-import { and, desc, eq, isNull, lt, ne } from 'drizzle-orm';
+import { and, desc, eq, isNull, lt, ne, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/sqlite-core';
 
 import { documentSummaries, type DocumentSummary } from '@/storage/schema/document-summaries';
@@ -45,7 +45,8 @@ export async function listDuplicatePayments(db: Database): Promise<DuplicatePaym
       and(
         isActivePayment,
         eq(payments.invoiceId, latest.invoiceId),
-        eq(payments.date, latest.date),
+        // The unary plus makes SQLite search by invoice, not through all payments of the date.
+        eq(sql`+${payments.date}`, latest.date),
         eq(payments.amountMinor, latest.amountMinor),
         eq(latestStates.entity, 'payment'),
         eq(latestStates.recordId, latest.id),
