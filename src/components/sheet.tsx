@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MAX_CONTENT_WIDTH, radius, spacing } from '@/theme/metrics';
 import { useColors } from '@/theme/use-colors';
 
+import { DoubleTapGuard } from './double-tap-guard';
 import { IconButton } from './icon-button';
 import { Overlay, OVERLAY_ANIMATION_MS } from './overlay';
 import { SheetScrollBody } from './scroll-body';
@@ -76,7 +77,9 @@ export function Sheet({
             )}
           </GutterContext>
           {footer ? (
-            <View style={[styles.footer, { borderColor: colors.border }]}>{footer}</View>
+            <DoubleTapGuard style={[styles.footer, { borderColor: colors.border }]}>
+              {footer}
+            </DoubleTapGuard>
           ) : null}
         </Animated.View>
       </KeyboardAvoidingView>

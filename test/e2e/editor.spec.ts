@@ -80,6 +80,23 @@ test('Finalise shows that a draft has no lines', async ({ app, page }) => {
   await expect(page.getByText('Add at least one line.')).toBeInViewport();
 });
 
+test('the second tap of a double tap cannot confirm the Finalise sheet', async ({ app, page }) => {
+  const client = buildClient();
+  await app.open({
+    path: `/edit-document?clientId=${client.id}`,
+    records: { client: [client], catalogItem: [buildCatalogItem()] },
+  });
+  await getButton(page, 'Add Joinery').click();
+  // Read in the page, on the sheet's first frame, so that the result does not depend on timing.
+  const firstPointerEvents = page.waitForFunction(() => {
+    const button = [...document.querySelectorAll('[role=dialog] [role=button]')].at(-1);
+    return button && getComputedStyle(button).pointerEvents;
+  });
+  await getButton(page, 'Finalise').click();
+
+  expect(await (await firstPointerEvents).jsonValue()).toBe('none');
+});
+
 test('a typed line is saved to the catalog and suggested for the next line', async ({
   app,
   page,

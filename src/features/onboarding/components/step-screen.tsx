@@ -1,8 +1,8 @@
-import { useEffect, useState, type ReactNode } from 'react';
 import { FormProvider, type FieldValues } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/button';
+import { DoubleTapGuard } from '@/components/double-tap-guard';
 import { HStack, VStack } from '@/components/flex';
 import { useSubmit, type ZodForm } from '@/components/form/use-zod-form';
 import { IconButton } from '@/components/icon-button';
@@ -12,7 +12,8 @@ import { useAndroidBack } from '@/components/use-android-back';
 import { MIN_TOUCH_SIZE, radius, spacing } from '@/theme/metrics';
 import { useColors } from '@/theme/use-colors';
 
-const DOUBLE_TAP_INTERVAL_MS = 400;
+import type { ReactNode } from 'react';
+
 const STEP_NUMBERS = [1, 2, 3] as const;
 export type StepNumber = (typeof STEP_NUMBERS)[number];
 
@@ -69,13 +70,6 @@ export function StepScreen<Values extends FieldValues, Output>({
   const isLastStep = stepNumber === STEP_NUMBERS.length;
   useAndroidBack(onBack !== undefined, () => onBack?.());
 
-  // Finish appears where Continue was, so a double tap would accept the last step unread.
-  const [acceptsTaps, setAcceptsTaps] = useState(!isLastStep);
-  useEffect(() => {
-    const timer = setTimeout(() => setAcceptsTaps(true), DOUBLE_TAP_INTERVAL_MS);
-    return () => clearTimeout(timer);
-  }, []);
-
   return (
     <Screen
       toolbar={
@@ -89,9 +83,13 @@ export function StepScreen<Values extends FieldValues, Output>({
         </View>
       }
       footer={
-        <View style={!acceptsTaps && styles.inert}>
-          <Button label={isLastStep ? 'Finish' : 'Continue'} onPress={submitForm} />
-        </View>
+        isLastStep ? (
+          <DoubleTapGuard>
+            <Button label="Finish" onPress={submitForm} />
+          </DoubleTapGuard>
+        ) : (
+          <Button label="Continue" onPress={submitForm} />
+        )
       }
     >
       <FormProvider {...form}>{children}</FormProvider>
@@ -107,7 +105,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
   backButton: { position: 'absolute', left: -spacing.md },
-  inert: { pointerEvents: 'none' },
   dot: { width: 8, height: 8, borderRadius: radius.pill },
   currentDot: { width: 24 },
   heading: { paddingBottom: spacing.sm },
