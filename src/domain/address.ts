@@ -12,6 +12,10 @@ export interface AddressOptions {
   homeCountry: string | null;
 }
 
+export function isPostcodeAfterCity(country: string): boolean {
+  return POSTCODE_BELOW_CITY.has(country) || POSTCODE_AFTER_CITY.has(country);
+}
+
 function formatCityLines({ postcode, city, country }: Address): string[] {
   if (POSTCODE_BELOW_CITY.has(country)) return [city, postcode];
   return [POSTCODE_AFTER_CITY.has(country) ? `${city} ${postcode}` : `${postcode} ${city}`];

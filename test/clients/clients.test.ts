@@ -6,6 +6,10 @@ import {
   saveClient,
 } from '@/features/clients/repositories/client-commands';
 import { listClients, listRecentClients } from '@/features/clients/repositories/client-queries';
+import {
+  buildNewClientValues,
+  createClientFormSchema,
+} from '@/features/clients/validation/client-form';
 import { findRecord } from '@/storage/records';
 
 import { openInvoicingStore } from '../support/invoicing';
@@ -67,4 +71,17 @@ test('an invoiced client comes before a newer one without documents', async () =
   );
   const recentClients = await books.runQuery(listRecentClients, 6);
   expect(recentClients.map((client) => client.name)).toEqual(['Müller GmbH', 'Newer']);
+});
+
+test('a VAT ID and a postcode are saved in capitals', () => {
+  const values = buildNewClientValues('GB', 'Acme');
+  const schema = createClientFormSchema({ decimalMark: '.', currency: 'GBP' });
+
+  expect(
+    schema.parse({
+      ...values,
+      vatId: 'gb123456789',
+      address: { ...values.address, postcode: 'ls6 2ab' },
+    }),
+  ).toMatchObject({ vatId: 'GB123456789', address: { postcode: 'LS6 2AB' } });
 });

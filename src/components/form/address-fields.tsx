@@ -1,3 +1,6 @@
+import { useWatch, type Control, type Path } from 'react-hook-form';
+
+import { isPostcodeAfterCity } from '@/domain/address';
 import { CONTROL_HEIGHT } from '@/theme/metrics';
 
 import { Columns } from '../columns';
@@ -7,7 +10,6 @@ import { TextField } from './text-field';
 
 import type { Address } from '@/domain/records/fields';
 import type { ReactNode } from 'react';
-import type { Control, Path } from 'react-hook-form';
 
 interface AddressFieldsProps<Values extends { address: Address }, Output> {
   control: Control<Values, unknown, Output>;
@@ -25,6 +27,26 @@ export function AddressFields<Values extends { address: Address }, Output>({
     return `address.${key}` as Path<Values>;
   }
 
+  const country = useWatch({ control, compute: (values: Values) => values.address.country });
+  const postcodeField = (
+    <TextField
+      key="postcode"
+      control={control}
+      name={getPath('postcode')}
+      label={country === 'US' ? 'ZIP code' : 'Postcode'}
+      kind="code"
+    />
+  );
+  const cityField = (
+    <TextField
+      key="city"
+      control={control}
+      name={getPath('city')}
+      label={country === 'US' ? 'City and state' : 'City'}
+      kind="name"
+    />
+  );
+
   return (
     <>
       <TextField
@@ -36,8 +58,7 @@ export function AddressFields<Values extends { address: Address }, Output>({
         style={{ minHeight: CONTROL_HEIGHT }}
       />
       <Columns>
-        <TextField control={control} name={getPath('postcode')} label="Postcode" kind="code" />
-        <TextField control={control} name={getPath('city')} label="City" kind="name" />
+        {isPostcodeAfterCity(country) ? [cityField, postcodeField] : [postcodeField, cityField]}
       </Columns>
       {hasCountry && (
         <SelectField

@@ -9,7 +9,7 @@ export function createPartyFields(nameRequiredMessage: string) {
     name: createRequiredTextField(nameRequiredMessage),
     address: z.object({
       street: createTextField(),
-      postcode: createTextField(),
+      postcode: createTextField().toUpperCase(),
       city: createTextField(),
       country: countrySchema,
     }),

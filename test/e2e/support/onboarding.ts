@@ -1,4 +1,4 @@
-import { fillFields, getButton, selectOption } from './controls';
+import { fillFields, getButton, getTextField, selectOption } from './controls';
 
 import type { Page } from '@playwright/test';
 
@@ -11,10 +11,10 @@ export async function openTaxStep(
   await fillFields(page, {
     'Business name': businessName,
     Street: 'Werkstraße 4',
-    Postcode: '10115',
-    City: 'Berlin',
     'Tax ID': '30/123/45678',
   });
+  await getTextField(page, /Postcode|ZIP code/).fill('10115');
+  await getTextField(page, /^City/).fill('Berlin');
   await getButton(page, 'Continue').click();
 }
 
