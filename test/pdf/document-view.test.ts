@@ -166,6 +166,12 @@ describe('payment request', () => {
     expect(payment.qrPayload).toContain('\nJördis Weiß\n');
   });
 
+  test('an account holder is printed without an IBAN', () => {
+    const { payment } = buildView({ seller: { accountHolder: 'J Smith', iban: '' } });
+
+    expect(formatEntries(payment.bankDetails)).toContain('Account holder: J Smith');
+  });
+
   test('a fully prepaid invoice has none', () => {
     expect(buildView({ snapshot: { prepaidMinor: 11_900 } }).payment).toBeNull();
   });

@@ -70,7 +70,7 @@ export function StatusCard({ summary, children }: StatusCardProps): ReactNode {
           {formatMoney(summary.openHomeMinor)} at the invoice’s rate
         </Text>
       )}
-      {status === 'partially_paid' && (
+      {(status === 'partially_paid' || status === 'written_off') && (
         <VStack gap="xs">
           <ProgressBar label="Share paid" tone="success" progress={receivedMinor / totalMinor} />
           <Text isTabular variant="small" color="muted">

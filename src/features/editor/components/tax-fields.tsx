@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, type Href } from 'expo-router';
 
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
@@ -21,7 +21,13 @@ interface TaxFieldsProps {
 }
 
 export function TaxFields({ form, taxTreatment, client }: TaxFieldsProps): ReactNode {
-  const { taxMode } = useProfile();
+  const { taxMode, vatId } = useProfile();
+
+  function openVatIdForm(href: Href): void {
+    form.clearErrors('taxTreatment');
+    router.navigate(href);
+  }
+
   return (
     <>
       <Card isFlush>
@@ -43,13 +49,21 @@ export function TaxFields({ form, taxTreatment, client }: TaxFieldsProps): React
           options={NON_EXEMPT_OPTIONS}
         />
       )}
+      {taxTreatment === 'reverse_charge' && vatId === '' && (
+        <Button
+          label="Add your VAT ID"
+          isCompact
+          variant="secondary"
+          onPress={() => openVatIdForm('/settings/business')}
+        />
+      )}
       {taxTreatment === 'reverse_charge' && client?.vatId === '' && (
         <Button
           label="Add the client’s VAT ID"
           isCompact
           variant="secondary"
           onPress={() =>
-            router.navigate({ pathname: '/edit-client', params: { clientId: client.id } })
+            openVatIdForm({ pathname: '/edit-client', params: { clientId: client.id } })
           }
         />
       )}

@@ -31,7 +31,7 @@ export function buildPaymentView(
   return {
     request: wording.requestPayment(formatMoney(amountMinor), dueDate && formatDate(dueDate)),
     bankDetails: collectLabelledValues([
-      [wording.accountHolder, iban && name],
+      [wording.accountHolder, (iban || accountHolder) && name],
       ['IBAN', friendlyFormatIBAN(iban)],
       ['BIC', bic],
       [wording.paymentReference, !isDraft && reference],
