@@ -41,6 +41,7 @@ export default defineConfig({
     locale: 'en-US',
     timezoneId: 'Europe/Berlin',
     actionTimeout: 20_000,
+    navigationTimeout: 90_000,
     screenshot: 'only-on-failure',
   },
 });

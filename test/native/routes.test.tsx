@@ -1,8 +1,9 @@
 import { beforeAll, expect, jest, test } from '@jest/globals';
 import { screen } from '@testing-library/react-native';
 
-import { openLifecycle, renderApp, routeContext } from './support/render-app';
+import { openLifecycle, renderApp } from './support/render-app';
 import { saveSampleBusiness } from '../../dev/sample/sample-business';
+import { buildRouteHref, listProtectedPaths } from '../support/route-paths';
 import { openTestStore } from '../support/store';
 
 jest.mock('expo-camera', () => ({
@@ -10,19 +11,7 @@ jest.mock('expo-camera', () => ({
   useCameraPermissions: () => [{ granted: true }],
 }));
 
-const ONBOARDING_PATH = '/onboarding';
 const ERROR_TEXT = /Something went wrong|could not be shown|does not exist|couldn’t start/;
-
-/** `./(tabs)/documents/index.tsx` becomes `/documents`. */
-function convertToRoutePath(fileName) {
-  return fileName.replace(/^\.|\/\([^)]*\)|(\/index)?\.tsx$/g, '') || '/';
-}
-
-const protectedPaths = routeContext
-  .keys()
-  .filter((fileName) => !/\/(_layout|\+)/.test(fileName))
-  .map(convertToRoutePath)
-  .filter((path) => path !== ONBOARDING_PATH);
 
 let sampleBytes;
 let routeParameters;
@@ -46,9 +35,9 @@ async function openSampleLifecycle() {
   return lifecycle;
 }
 
-test.each(protectedPaths)('%s renders the sample business', async (path) => {
+test.each(listProtectedPaths())('%s renders the sample business', async (path) => {
   const logError = jest.spyOn(console, 'error');
-  const location = path.replace(/\[(\w+)]/, (_match, name) => routeParameters[name]);
+  const location = buildRouteHref(path, routeParameters);
 
   await renderApp(await openSampleLifecycle(), location);
 

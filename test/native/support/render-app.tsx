@@ -20,7 +20,7 @@ const IDLE_INTERVAL_MS = 10;
 const IDLE_INTERVAL_COUNT = 4;
 const [productionServices] = start.mock.lastCall;
 
-export const routeContext = getMockContext('src/app');
+const routeContext = getMockContext('src/app');
 
 /**
  * Opens the services of the production entry, on an in-memory copy of `databaseBytes`. The SQLCipher
