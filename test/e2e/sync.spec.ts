@@ -177,6 +177,24 @@ test('signing in to another account offers to export and erase', async ({ app, p
   await expect(getButton(page, /^Export your records/)).toBeVisible();
 });
 
+test('erasing a phone whose currency differs leaves the account alone', async ({ app, page }) => {
+  await app.open({ path: ACCOUNT_PATH });
+  await signIn(page);
+  await waitUntilSynced(page);
+  await page.route('**/sync/pull?*', async (route) =>
+    route.fulfill({
+      response: await route.fetch(),
+      status: 409,
+      json: { code: 'currency_mismatch', message: 'EUR differs from USD' },
+    }),
+  );
+  await getButton(page, 'Sync now').click();
+
+  await getButton(page, 'Sign out, export and erase…').click();
+
+  await expect(getVisibleText(page, /will be deleted from this phone\.$/)).toBeVisible();
+});
+
 test('a phone can erase its copy after another deleted all data', async ({ app, page, other }) => {
   await app.open({ path: ACCOUNT_PATH });
   const email = await signIn(page);

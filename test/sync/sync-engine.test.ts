@@ -3,6 +3,7 @@ import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest'
 import { listAttentionItems } from '@/features/account/repositories/attention-items';
 import { keepDuplicates } from '@/features/account/repositories/duplicate-documents';
 import {
+  countUnsyncedChanges,
   findOverdueChangeDate,
   getSyncOverview,
 } from '@/features/account/repositories/sync-overview';
@@ -214,6 +215,12 @@ describe('files', () => {
     await shareRecord('expense', buildExpense({ receiptFileId }));
     expect(await second.files.loadFile(receiptFileId)).not.toBeNull();
     expect(await first.runQuery(listAttentionItems)).toMatchObject([{ fileCount: 1 }]);
+  });
+
+  test('count as unsynced when the server refuses them', async () => {
+    first.storedFiles.set(fileId, Uint8Array.of(0));
+    await shareRecord('expense', expense);
+    expect(await first.runQuery(countUnsyncedChanges)).toBe(1);
   });
 
   test('are not uploaded while no record refers to them', async () => {

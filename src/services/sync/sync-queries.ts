@@ -41,6 +41,10 @@ export function findOldestAwaitingPush(db: Database): Promise<SyncState | undefi
     .get();
 }
 
+export function countRejectedRecords(db: Database): Promise<number> {
+  return db.$count(syncStates, isRejected);
+}
+
 export function listRejectedRecords(db: Database): Promise<SyncState[]> {
   return db.select().from(syncStates).where(isRejected).orderBy(syncStates.updatedAt);
 }

@@ -93,7 +93,7 @@ export function describeAttentionItem(item: AttentionItem, formatter: Formatter)
       const { subject, getPath } = ENTITY_SCREENS[entity];
       return {
         title: `${subject} wasn’t synced`,
-        message: `It is kept on this phone only, because the server refused it (${rejection}).`,
+        message: `The server refused it, so it is on this phone only. Correct it or update Billwren, then try again.\nTechnical details: ${rejection}`,
         link: deleted ? undefined : { label: 'Open it', path: getPath(recordId) },
       };
     }

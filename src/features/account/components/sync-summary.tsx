@@ -43,6 +43,10 @@ export function SyncSummary({ overview }: { overview: SyncOverview }): ReactNode
     if (isSyncing || lastSyncedAt === null || waitingRecordCount + waitingFileCount > 0) {
       return { icon: 'sync-outline', title: 'Syncing…' };
     }
+    if (overview.rejectedCount > 0) {
+      const subtitle = 'See Needs attention, above.';
+      return { icon: 'warning-outline', tone: 'warning', title: 'Partly synced', subtitle };
+    }
     return { icon: 'cloud-done-outline', tone: 'success', title: 'Up to date' };
   }
 

@@ -2,6 +2,7 @@ import { countDaysBetween, toLocalDate, type IsoDate } from '@/domain/dates';
 import { countFiles, listMissingReceiptIds } from '@/services/files/file-queries';
 import {
   countRecordsAwaitingPush,
+  countRejectedRecords,
   findOldestAwaitingPush,
   lastSyncedAtValue,
 } from '@/services/sync/sync-queries';
@@ -15,6 +16,8 @@ export interface SyncOverview {
   waitingRecordCount: number;
   waitingFileCount: number;
   missingReceiptCount: number;
+  /** Records and files that the server refused. They are not counted as waiting. */
+  rejectedCount: number;
 }
 
 export async function getSyncOverview(db: Database): Promise<SyncOverview> {
@@ -23,7 +26,14 @@ export async function getSyncOverview(db: Database): Promise<SyncOverview> {
     waitingRecordCount: await countRecordsAwaitingPush(db),
     waitingFileCount: await countFiles(db, 'pending'),
     missingReceiptCount: (await listMissingReceiptIds(db)).length,
+    rejectedCount: (await countRejectedRecords(db)) + (await countFiles(db, 'rejected')),
   };
+}
+
+/** Counts the records and files that exist on this phone only. */
+export async function countUnsyncedChanges(db: Database): Promise<number> {
+  const { waitingRecordCount, waitingFileCount, rejectedCount } = await getSyncOverview(db);
+  return waitingRecordCount + waitingFileCount + rejectedCount;
 }
 
 /** Returns the date of the oldest unsynced change if it is UPLOAD_WARNING_DAYS old, else null. */
