@@ -35,3 +35,7 @@ test('another payment term moves the due date', () => {
   const client = buildClient({ paymentTermDays: 30 });
   expect(changeClient({}, buildClient(), client).dueDate).toBe('2027-02-06');
 });
+
+test('the small-business exemption survives a change of client', () => {
+  expect(changeClient({ taxTreatment: 'exempt' }, buildClient()).taxTreatment).toBe('exempt');
+});

@@ -73,7 +73,8 @@ export function getClientDefaults(
 /**
  * Returns the fields of `draft` after `client` replaces `previousClient`. Choices made
  * before the first client are kept unless that client has a default of their own. Language,
- * currency and tax treatment chosen for one client are never passed on to another.
+ * currency and tax treatment chosen for one client are not passed on to another, except for the
+ * small-business exemption, which concerns the seller.
  */
 export function getFieldsForClient(
   draft: ClientDefaults & Pick<Document, 'type' | 'issueDate'>,
@@ -84,7 +85,17 @@ export function getFieldsForClient(
   const hasSameTerm =
     defaults.dueDate === getClientDefaults(draft, profile, previousClient).dueDate;
   const dueDate = hasSameTerm ? draft.dueDate : defaults.dueDate;
-  if (draft.clientId !== null) return { ...defaults, dueDate };
+  if (draft.clientId !== null) {
+    const keepsExemption =
+      draft.taxTreatment === 'exempt' &&
+      previousClient?.taxTreatment !== 'exempt' &&
+      client.taxTreatment === null;
+    return {
+      ...defaults,
+      dueDate,
+      taxTreatment: keepsExemption ? 'exempt' : defaults.taxTreatment,
+    };
+  }
   return {
     clientId: client.id,
     language: client.language ?? draft.language,

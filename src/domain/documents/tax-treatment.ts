@@ -10,13 +10,6 @@ export const TAX_TREATMENT_LABELS: Record<TaxTreatment, string> = {
   outside_scope: 'Outside scope',
 };
 
-export function describeUntaxedTreatment(
-  treatment: Exclude<TaxTreatment, 'standard'>,
-  sellerCountry: string,
-): string {
-  return `${TAX_TREATMENT_LABELS[treatment]}, no ${getTaxLabel(sellerCountry, 'middle')}`;
-}
-
 /** German law prescribes this wording on a reverse-charge invoice. */
 const GERMAN_REVERSE_CHARGE_TERM = 'Steuerschuldnerschaft des Leistungsempfängers';
 

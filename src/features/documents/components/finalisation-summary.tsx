@@ -4,7 +4,7 @@ import { useFieldFormat } from '@/components/form/use-zod-form';
 import { getTaxLabel } from '@/domain/countries';
 import { convertToHomeCurrency } from '@/domain/currency';
 import { hasPrices } from '@/domain/documents/finalisation';
-import { describeUntaxedTreatment } from '@/domain/documents/tax-treatment';
+import { TAX_TREATMENT_LABELS } from '@/domain/documents/tax-treatment';
 import { formatExchangeRateField } from '@/domain/validation/number-fields';
 import { useFormatter } from '@/providers/use-formatter';
 
@@ -15,13 +15,13 @@ import type { ReactNode } from 'react';
 export function FinalisationSummary({ document }: { document: FinalisedDocument }): ReactNode {
   const { type, currency, exchangeRate, dueDate, taxTreatment, snapshot } = document;
   const { homeCurrency } = snapshot;
-  const { country } = snapshot.seller.address;
+  const taxName = getTaxLabel(snapshot.seller.address.country, 'middle');
   const fieldFormat = useFieldFormat();
   const { formatDate, formatMoney } = useFormatter();
   const taxHint =
     taxTreatment === 'standard'
-      ? `Includes ${formatMoney(document.vatMinor, currency)} ${getTaxLabel(country, 'middle')}`
-      : describeUntaxedTreatment(taxTreatment, country);
+      ? `Includes ${formatMoney(document.vatMinor, currency)} ${taxName}`
+      : `${TAX_TREATMENT_LABELS[taxTreatment]}, no ${taxName}`;
 
   return (
     <Card>

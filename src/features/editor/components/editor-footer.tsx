@@ -5,7 +5,6 @@ import { Button } from '@/components/button';
 import { Columns } from '@/components/columns';
 import { VStack } from '@/components/flex';
 import { getTaxLabel } from '@/domain/countries';
-import { describeUntaxedTreatment } from '@/domain/documents/tax-treatment';
 import { sumLineAmounts } from '@/domain/documents/totals';
 import { useProfile } from '@/providers/profile-context';
 import { useFormatter } from '@/providers/use-formatter';
@@ -20,9 +19,9 @@ interface EditorFooterProps {
 }
 
 export function EditorFooter({ lines, onSave, onFinalise }: EditorFooterProps): ReactNode {
-  const { currency, hasPrices, taxTreatment } = lines.settings;
+  const { currency, hasPrices } = lines.settings;
   const { formatMoney } = useFormatter();
-  const { country } = useProfile().address;
+  const taxLabel = getTaxLabel(useProfile().address.country, 'start');
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const { netMinor, vatMinor, grossMinor } = sumLineAmounts(
     lines.parsedLines.map(({ line }) => line),
@@ -31,26 +30,17 @@ export function EditorFooter({ lines, onSave, onFinalise }: EditorFooterProps): 
     <>
       {hasPrices && (
         <VStack gap="none">
-          {taxTreatment === 'standard' && !isKeyboardVisible && (
+          {!isKeyboardVisible && (
             <>
               <AmountRow variant="detail" label="Net" value={formatMoney(netMinor, currency)} />
               <AmountRow
                 variant="detail"
-                label={getTaxLabel(country)}
+                label={taxLabel}
                 value={formatMoney(vatMinor, currency)}
               />
             </>
           )}
-          <AmountRow
-            variant="total"
-            label="Total"
-            hint={
-              taxTreatment === 'standard'
-                ? undefined
-                : describeUntaxedTreatment(taxTreatment, country)
-            }
-            value={formatMoney(grossMinor, currency)}
-          />
+          <AmountRow variant="total" label="Total" value={formatMoney(grossMinor, currency)} />
         </VStack>
       )}
       <Columns minWidth={70}>

@@ -56,7 +56,7 @@ function QuantityStepper({
   }
 
   return (
-    <HStack gap="none">
+    <HStack gap="none" style={styles.stepper}>
       {line.quantityE4 > ONE_E4 ? (
         <IconButton
           icon="remove"
@@ -148,6 +148,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
     paddingLeft: spacing.lg,
   },
+  stepper: { paddingVertical: spacing.sm },
   quantity: { width: 56 },
   longQuantity: { width: 88 },
   quantityText: { paddingHorizontal: 0, textAlign: 'center' },
