@@ -7,6 +7,9 @@ import { createTransaction, type Transaction } from './transaction';
 
 import type { EntityName } from '@/protocol/entities';
 
+/** Holds the indexes of ten years of books. The default of 2 MiB would read and decrypt them anew. */
+const PAGE_CACHE_KIB = 16 * 1024;
+
 export interface Commit {
   /** Empty when only local tables were written. */
   changedEntities: Set<EntityName>;
@@ -47,6 +50,7 @@ async function ensureInstallationId(db: Database, createId: () => string): Promi
 export async function openStore(options: StoreOptions): Promise<Store> {
   const { driver, getNow, createId } = options;
   await migrateDatabase(driver, options);
+  await driver.executeScript(`PRAGMA cache_size = -${PAGE_CACHE_KIB}`);
   const db = createDatabase(driver);
   const installationId = await ensureInstallationId(db, createId);
   const listeners = new Set<(commit: Commit) => void>();
