@@ -40,7 +40,8 @@ export async function selectPage<Row>(
   const operator = sql.raw(direction === 'asc' ? '>' : '<');
   const isAfterCursor = cursor ? sql`${sortColumns} ${operator} ${cursor}` : undefined;
   const rows = await query
-    .where(and(options.where, isAfterCursor))
+    // Of two bounds on one column, SQLite seeks by the first.
+    .where(and(isAfterCursor, options.where))
     .orderBy(...sortColumns.map(direction === 'asc' ? asc : desc))
     .limit(pageSize + 1);
 

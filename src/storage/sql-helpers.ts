@@ -4,11 +4,17 @@ import { toSnakeCase } from 'drizzle-orm/casing';
 import { splitSearchTerms } from '@/domain/search';
 
 import type { Database } from './database';
+import type { DateRange } from '@/domain/dates';
 import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
 
 /** Matches any of `values`. They bind as one JSON parameter, so their count has no limit. */
 export function isAnyOf(column: SQLWrapper, values: Iterable<string>): SQL {
   return sql`${column} in (select value from json_each(${JSON.stringify([...values])}))`;
+}
+
+/** Matches the dates of `range`. With BETWEEN, SQLite would not seek to a page's cursor. */
+export function isInRange(column: SQLWrapper, { startDate, endDate }: DateRange): SQL {
+  return sql`(${column} >= ${startDate} and ${column} <= ${endDate})`;
 }
 
 /** Matches rows whose normalised search column contains every term of `query`. */

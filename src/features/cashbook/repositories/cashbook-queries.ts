@@ -1,10 +1,11 @@
-import { and, eq, gte, lte, sql, type SQL } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 
 import { addDaysToDate, type DateRange, type IsoDate } from '@/domain/dates';
 import { selectPage, type Cursor, type Page } from '@/storage/paging';
 import { getOpeningCashBalance } from '@/storage/projections/cashbook';
 import { cashDays, cashMovements } from '@/storage/schema/cashbook';
 import { documents } from '@/storage/schema/documents';
+import { isInRange } from '@/storage/sql-helpers';
 
 import type { CashMovement } from '@/domain/cash/movements';
 import type { CashShortfall } from '@/domain/cash/shortfall';
@@ -36,14 +37,6 @@ const SORT_COLUMNS = [
 
 function getSortKey(movement: CashMovement): SqlValue[] {
   return [movement.date, movement.direction, movement.createdAt, movement.sourceId];
-}
-
-/** Omits the bound that the cursor has passed, from which SQLite would scan on every page. */
-function matchRange(range: DateRange, { direction, cursor }: CashbookPageOptions): SQL | undefined {
-  const lowerBound = gte(cashMovements.date, range.startDate);
-  const upperBound = lte(cashMovements.date, range.endDate);
-  if (cursor === null) return and(lowerBound, upperBound);
-  return direction === 'asc' ? upperBound : lowerBound;
 }
 
 async function getBalanceBefore(db: Database, movement: CashMovement): Promise<number> {
@@ -80,7 +73,7 @@ export async function listCashbookRows(
     .leftJoin(documents, eq(documents.id, cashMovements.invoiceId));
   const page = await selectPage(query, {
     ...pageOptions,
-    where: range && matchRange(range, pageOptions),
+    where: range && isInRange(cashMovements.date, range),
     sortColumns: SORT_COLUMNS,
     getSortKey: ({ movement }) => getSortKey(movement),
   });

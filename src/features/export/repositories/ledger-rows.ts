@@ -1,4 +1,4 @@
-import { and, between, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
+import { and, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/sqlite-core';
 
 import { selectPage, type Cursor, type Page, type PageOptions } from '@/storage/paging';
@@ -6,6 +6,7 @@ import { expenses } from '@/storage/schema/books';
 import { documentSummaries, type DocumentSummary } from '@/storage/schema/document-summaries';
 import { documents, payments } from '@/storage/schema/documents';
 import { ledgerEntries } from '@/storage/schema/ledger';
+import { isInRange } from '@/storage/sql-helpers';
 
 import type { DateRange } from '@/domain/dates';
 import type { Document } from '@/domain/records/document';
@@ -53,10 +54,7 @@ export interface CostRow extends LedgerEntry {
 }
 
 export function isBookedIn(account: LedgerAccount, range: DateRange): SQL | undefined {
-  return and(
-    eq(ledgerEntries.account, account),
-    between(ledgerEntries.date, range.startDate, range.endDate),
-  );
+  return and(eq(ledgerEntries.account, account), isInRange(ledgerEntries.date, range));
 }
 
 function getPageOptions(
@@ -64,10 +62,8 @@ function getPageOptions(
   range: DateRange,
   cursor: Cursor,
 ): PageOptions<LedgerEntry> {
-  // SQLite seeks by the range rather than by the cursor, so the range starts at the cursor's date.
-  const startDate = cursor ? String(cursor[0]) : range.startDate;
   return {
-    where: isBookedIn(account, { ...range, startDate }),
+    where: isBookedIn(account, range),
     sortColumns: [ledgerEntries.date, ledgerEntries.sourceId, ledgerEntries.vatRateE3],
     direction: 'asc',
     getSortKey: (row) => [row.date, row.sourceId, row.vatRateE3],

@@ -1,8 +1,9 @@
-import { between, desc } from 'drizzle-orm';
+import { desc } from 'drizzle-orm';
 
 import { selectPage, type Cursor, type Page } from '@/storage/paging';
 import { findRecord } from '@/storage/records';
 import { trips } from '@/storage/schema/books';
+import { isInRange } from '@/storage/sql-helpers';
 
 import type { DateRange } from '@/domain/dates';
 import type { Trip } from '@/domain/records/trip';
@@ -21,7 +22,7 @@ export async function saveTrip(tx: Transaction, input: TripInput): Promise<void>
 /** Returns one page of the trips in `range`, newest first. */
 export function listTrips(db: Database, range: DateRange, cursor: Cursor): Promise<Page<Trip>> {
   return selectPage(db.select().from(trips), {
-    where: between(trips.date, range.startDate, range.endDate),
+    where: isInRange(trips.date, range),
     sortColumns: SORT_COLUMNS,
     direction: 'desc',
     getSortKey: ({ date, createdAt, id }) => [date, createdAt, id],
