@@ -2,7 +2,10 @@ const path = require('node:path');
 
 const { getDefaultConfig } = require('expo/metro-config');
 
+const phoneConfig = require('../metro.config');
+
 const config = getDefaultConfig(__dirname);
+config.transformer.getTransformOptions = phoneConfig.transformer.getTransformOptions;
 
 // expo-sqlite runs on WebAssembly in a browser; PDFs embed WOFF2 fonts.
 config.resolver.assetExts.push('wasm', 'woff2');
