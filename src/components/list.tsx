@@ -11,6 +11,9 @@ import { useGutter } from './use-gutter';
 import type { LiveList } from '@/providers/use-live-query';
 import type { ReactNode } from 'react';
 
+/** Every row within this distance of the screen renders again on each keystroke of a search. */
+const DRAW_DISTANCE = 250;
+
 interface ListProps<Row> {
   /** A `useLiveList` result, or `{ rows }` for rows that are already in memory. */
   list: Pick<LiveList<Row>, 'rows'> & Partial<LiveList<Row>>;
@@ -74,6 +77,7 @@ export function List<Row>({
         header ? <View style={[styles.header, { paddingHorizontal: gutter }]}>{header}</View> : null
       }
       ListEmptyComponent={<View style={{ paddingHorizontal: gutter }}>{renderPlaceholder()}</View>}
+      drawDistance={DRAW_DISTANCE}
       onEndReached={list.loadNextPage}
       onEndReachedThreshold={1}
       // The default keeps the old first row in position, which hides a row added above it.

@@ -1,4 +1,4 @@
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import { textVariants, type TextVariant } from '@/theme/typography';
 import { useColors } from '@/theme/use-colors';
@@ -28,7 +28,7 @@ export function Text({
       maxFontSizeMultiplier={2}
       {...textProps}
       style={[
-        textVariants[variant],
+        variantStyles[variant],
         { color: colors[color], textAlign: align },
         isTabular && { fontVariant: ['tabular-nums'] },
         style,
@@ -36,3 +36,5 @@ export function Text({
     />
   );
 }
+
+const variantStyles = StyleSheet.create(textVariants);

@@ -1,6 +1,9 @@
-import { QueryClient } from '@tanstack/react-query';
+import { notifyManager, QueryClient } from '@tanstack/react-query';
 
 import type { Store } from '@/storage/store';
+
+// The default is a timer, which can delay each result by a frame.
+notifyManager.setScheduler(queueMicrotask);
 
 /** Creates a client whose queries all become stale whenever `store` commits. */
 export function createQueryClient(store: Store): QueryClient {

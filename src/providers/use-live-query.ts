@@ -11,9 +11,22 @@ import { useRuntime } from './runtime-context';
 
 import type { Database } from '@/storage/database';
 import type { Cursor, Page } from '@/storage/paging';
+import type { Store } from '@/storage/store';
 
 /** False inside a screen that is not focused. Its queries then wait, and re-run on focus. */
 export const QueriesActiveContext = createContext(true);
+
+/** Skips a query that a later commit, keystroke or screen replaced while it was queued. */
+function readUnlessAborted<T>(
+  store: Store,
+  signal: AbortSignal,
+  query: (db: Database) => PromiseLike<T>,
+): Promise<T> {
+  return store.read((db) => {
+    if (signal.aborted) throw new Error('The query was aborted');
+    return query(db);
+  });
+}
 
 export interface LiveQueryOptions {
   enabled?: boolean;
@@ -33,7 +46,7 @@ export function useLiveQuery<T>(
   const { store } = useRuntime();
   return useQuery({
     queryKey,
-    queryFn: () => store.read(query),
+    queryFn: ({ signal }) => readUnlessAborted(store, signal, query),
     enabled: options.enabled,
     placeholderData: options.keepsPreviousData ? keepPreviousData : undefined,
     subscribed: use(QueriesActiveContext),
@@ -54,19 +67,21 @@ export function useLiveList<Row>(
   queryPage: (db: Database, cursor: Cursor) => Promise<Page<Row>>,
 ): LiveList<Row> {
   const { store } = useRuntime();
+  const isActive = use(QueriesActiveContext);
   const { data, error, hasNextPage, fetchNextPage, refetch } = useInfiniteQuery({
     queryKey,
-    queryFn: ({ pageParam }) => store.read((db) => queryPage(db, pageParam)),
+    queryFn: ({ pageParam, signal }) =>
+      readUnlessAborted(store, signal, (db) => queryPage(db, pageParam)),
     initialPageParam: null as Cursor,
     getNextPageParam: (page) => page.nextCursor,
     placeholderData: keepPreviousData,
-    subscribed: use(QueriesActiveContext),
+    subscribed: isActive,
   });
   return {
     rows: data?.pages.flatMap((page) => page.rows),
     error,
     loadNextPage() {
-      if (hasNextPage) void fetchNextPage({ cancelRefetch: false });
+      if (isActive && hasNextPage) void fetchNextPage({ cancelRefetch: false });
     },
     refetch: () => void refetch(),
   };

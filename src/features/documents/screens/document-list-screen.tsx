@@ -15,9 +15,9 @@ const ALL_STATUSES = 'all';
 
 export function DocumentListScreen(): ReactNode {
   const params = useLocalSearchParams<{ type?: string; status?: string }>();
+  const [search, setSearch] = useState('');
   const tab = LIST_TABS.find(({ value }) => value === params.type) ?? INVOICES_TAB;
   const status = tab.statusFilters.find((filter) => filter === params.status);
-  const [search, setSearch] = useState('');
   const statusOptions = [
     { value: ALL_STATUSES, label: 'All' },
     ...tab.statusFilters.map((filter) => ({ value: filter, label: getStatusFilterLabel(filter) })),
