@@ -6,9 +6,27 @@ import { setBiometrics } from './stand-ins/biometrics';
 import { setNow } from './stand-ins/clock';
 import { setFailure } from './stand-ins/failures';
 
-import type { Lifecycle } from '@/services/lifecycle';
+import type { BootState, Lifecycle } from '@/services/lifecycle';
 import type { Runtime } from '@/services/runtime';
 import type { FileContent } from '@/services/services';
+
+interface ConsoleControls extends Pick<Lifecycle, 'eraseLocalData'> {
+  router: typeof router;
+  setNow: typeof setNow;
+  setFailure: typeof setFailure;
+  setBiometrics: typeof setBiometrics;
+  getRuntime(): Runtime;
+  getBootStatus(): BootState['status'];
+  saveRecords(records: RecordsByEntity): Promise<void>;
+  saveFile(file: FileContent): Promise<string>;
+  executeSql(statement: string): Promise<unknown[][]>;
+}
+
+declare global {
+  interface Window {
+    billwren: ConsoleControls;
+  }
+}
 
 /** Defines `billwren`, the object that the browser's console and the browser tests use. */
 export function installConsoleControls({ bootStore, eraseLocalData }: Lifecycle): void {
@@ -18,7 +36,7 @@ export function installConsoleControls({ bootStore, eraseLocalData }: Lifecycle)
     return state.runtime;
   }
 
-  const controls = {
+  window.billwren = {
     setNow,
     setFailure,
     setBiometrics,
@@ -32,5 +50,4 @@ export function installConsoleControls({ bootStore, eraseLocalData }: Lifecycle)
     executeSql: (statement: string) =>
       getRuntime().store.read((db) => db.values(sql.raw(statement))),
   };
-  Object.assign(window, { billwren: controls });
 }
