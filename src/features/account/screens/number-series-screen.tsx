@@ -1,5 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 
+import { Banner } from '@/components/banner';
 import { useConfirm } from '@/components/confirm-dialog';
 import { QueryView } from '@/components/query-view';
 import { Row, RowGroup } from '@/components/row';
@@ -9,6 +10,7 @@ import { previewNextNumber } from '@/features/documents/repositories/numbering';
 import { useRuntime } from '@/providers/runtime-context';
 import { useToday } from '@/providers/today-provider';
 import { useLiveQuery } from '@/providers/use-live-query';
+import { useIsSignedIn } from '@/providers/use-session';
 
 import { findLastInvoiceNumber } from '../repositories/number-series';
 
@@ -78,6 +80,7 @@ function OtherSeries({ ownLetter }: { ownLetter: string }): ReactNode {
 
 export function NumberSeriesScreen(): ReactNode {
   const today = useToday();
+  const isSignedIn = useIsSignedIn();
   const query = useLiveQuery(['own-series', today], (db) => previewNextNumber(db, today));
   return (
     <Screen title="Number series">
@@ -94,7 +97,11 @@ export function NumberSeriesScreen(): ReactNode {
                 subtitle={`Next invoice ${number}`}
               />
             </RowGroup>
-            <OtherSeries ownLetter={seriesLetter} />
+            {isSignedIn ? (
+              <OtherSeries ownLetter={seriesLetter} />
+            ) : (
+              <Banner message="To continue another phone’s numbers, first sign in under Account and sync." />
+            )}
           </>
         )}
       </QueryView>
