@@ -270,6 +270,13 @@ describe('return boxes', () => {
     });
   });
 
+  test('Germany’s box 21 has an unpaid invoice, even when VAT is due on payment', async () => {
+    const books = await openBooks({ profile: { vatBasis: 'paid' } });
+    await books.addInvoice(buildReverseCharge(300_00, 'AT', 'ATU12345678'));
+
+    expect(await getBoxes(books)).toMatchObject({ 21: 300_00 });
+  });
+
   test('United Kingdom', async () => {
     const books = await openBooks({ country: 'GB' });
     await books.addPaidInvoice({ vatRateE3: 20_000 });

@@ -37,7 +37,12 @@ function defineGermanBoxes(account: Profile['vatBasis']): BoxDefinition[] {
       label: 'Reverse charge in Germany',
       selection: selectSales(['domestic_reverse_charge']),
     },
-    { number: 21, label: 'EU reverse-charge services', selection: selectSales(['reverse_charge']) },
+    {
+      number: 21,
+      label: 'EU reverse-charge services, as invoiced',
+      // This box must match the EC sales list, which ignores the VAT basis (UStAE 18a.3).
+      selection: { ...selectSales(['reverse_charge']), account: 'invoiced' },
+    },
     {
       number: 45,
       label: 'Sales outside the scope',
