@@ -8,6 +8,8 @@ import { useColors } from '@/theme/use-colors';
 
 import { useAndroidBack } from './use-android-back';
 
+import { hideToast } from './toast';
+
 export const OVERLAY_ANIMATION_MS = 200;
 
 interface OverlayStack {
@@ -42,6 +44,8 @@ export function Overlay({ role, label, onDismiss, children }: OverlayProps): Rea
   useEffect(() => {
     if (!isScreenFocused) return;
     Keyboard.dismiss();
+    // An earlier toast would cover the overlay's buttons with its Undo.
+    hideToast();
     setOverlayIds((ids) => [...ids, overlayId]);
     return () => setOverlayIds((ids) => ids.filter((id) => id !== overlayId));
   }, [isScreenFocused, overlayId, setOverlayIds]);

@@ -47,6 +47,10 @@ export function showToast(message: string, options: ToastOptions = {}): void {
   });
 }
 
+export function hideToast(): void {
+  Toast.hide();
+}
+
 function ToastMessage({
   message,
   tone = 'success',
@@ -55,7 +59,7 @@ function ToastMessage({
   const formatter = useFormatter();
 
   async function runAction(command: () => unknown): Promise<void> {
-    Toast.hide();
+    hideToast();
     try {
       await command();
     } catch (error) {
