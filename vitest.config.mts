@@ -8,6 +8,8 @@ export default defineConfig({
     include: ['test/**/*.test.ts'],
     exclude: ['test/native/**'],
     setupFiles: ['test/support/setup.ts'],
+    // The default leaves one core idle, which halves the speed of a 2-core machine.
+    maxWorkers: '100%',
     testTimeout: 120_000,
     hookTimeout: 120_000,
   },
