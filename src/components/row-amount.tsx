@@ -29,5 +29,5 @@ export function RowAmount({ value, caption, color }: RowAmountProps): ReactNode 
 }
 
 const styles = StyleSheet.create({
-  container: { maxWidth: '60%' },
+  container: { maxWidth: '60%', marginLeft: 'auto' },
 });

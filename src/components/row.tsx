@@ -14,6 +14,7 @@ import { useAction } from './use-action';
 import type { Tone } from '@/theme/colors';
 
 const MIN_WIDTH_FOR_ICON_AND_TRAILING = 350;
+const MIN_WIDTH_WITHOUT_WRAPPING = 300;
 
 export interface RowProps extends AccessibilityProps {
   title: string;
@@ -50,6 +51,9 @@ export function Row({
   const { width, fontScale } = useWindowDimensions();
   // On a narrow window or with large text, the title needs the decorative tile's width.
   const hasRoomForIcon = !trailing || width / fontScale >= MIN_WIDTH_FOR_ICON_AND_TRAILING;
+  // With still less room, a wide trailing figure moves under the texts.
+  const wraps = width / fontScale < MIN_WIDTH_WITHOUT_WRAPPING;
+  const rowStyle = [styles.row, wraps && styles.wrappingRow];
   const isDisabled = Boolean(disabledReason);
   const detail = disabledReason || subtitle;
   const titleColor = tone === 'danger' ? 'danger' : 'text';
@@ -58,7 +62,7 @@ export function Row({
     <>
       {icon && hasRoomForIcon && <IconTile name={icon} tone={isDisabled ? 'neutral' : tone} />}
       {leading}
-      <View style={styles.texts}>
+      <View style={[styles.texts, wraps && styles.wrappingTexts]}>
         <View style={styles.titleLine}>
           <Text
             variant="medium"
@@ -87,7 +91,7 @@ export function Row({
 
   if (!onPress)
     return (
-      <View {...accessibilityProps} style={styles.row}>
+      <View {...accessibilityProps} style={rowStyle}>
         {content}
       </View>
     );
@@ -97,7 +101,7 @@ export function Row({
       disabled={isDisabled}
       onPress={action.run}
       aria-busy={action.isPending}
-      style={[styles.row, action.isPending && styles.pending]}
+      style={[rowStyle, action.isPending && styles.pending]}
     >
       {content}
     </Touchable>
@@ -138,6 +142,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: 10,
   },
+  wrappingRow: { flexWrap: 'wrap', rowGap: 0 },
+  wrappingTexts: { minWidth: '65%' },
   pending: { opacity: 0.5 },
   texts: { flex: 1 },
   titleLine: {
