@@ -18,7 +18,6 @@ export const accountSchema = z.object({
   /** Changes when the server is restored from a backup. */
   historyId: z.string(),
 });
-export type RemoteAccount = z.infer<typeof accountSchema>;
 
 export const signInRequestSchema = z.object({
   idToken: tokenSchema,

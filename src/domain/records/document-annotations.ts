@@ -25,4 +25,3 @@ export const estimateDecisionSchema = z.object({
 export type EstimateDecision = z.infer<typeof estimateDecisionSchema>;
 
 export const documentPdfSchema = z.object({ id: idSchema, fileId: fileIdSchema });
-export type DocumentPdf = z.infer<typeof documentPdfSchema>;

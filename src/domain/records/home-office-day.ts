@@ -4,4 +4,3 @@ import { dateSchema } from './fields';
 
 /** The id is the date, so marking one day on two phones yields one record. */
 export const homeOfficeDaySchema = z.object({ id: dateSchema });
-export type HomeOfficeDay = z.infer<typeof homeOfficeDaySchema>;

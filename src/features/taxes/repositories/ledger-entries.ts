@@ -1,11 +1,10 @@
-import { and, between, desc, eq, getTableColumns, inArray, ne, sql, type SQL } from 'drizzle-orm';
+import { and, between, eq, getTableColumns, inArray, ne, sql, type SQL } from 'drizzle-orm';
 
 import { sumSelection, type LedgerEntry, type LedgerSelection } from '@/domain/tax/ledger';
 import { selectPage, type Cursor, type Page } from '@/storage/paging';
 import { expenses } from '@/storage/schema/books';
 import { documents } from '@/storage/schema/documents';
 import { ledgerEntries, ledgerTotals } from '@/storage/schema/ledger';
-import { isAnyOf } from '@/storage/sql-helpers';
 
 import { getLedgerTotals } from './ledger-totals';
 
@@ -75,16 +74,4 @@ export function listLedgerRows(
 /** Returns the sum of `filter.amount` over every page of `listLedgerRows`. */
 export async function sumLedgerRows(db: Database, filter: LedgerFilter): Promise<number> {
   return sumSelection(await getLedgerTotals(db, filter), filter);
-}
-
-/** Returns the entries of these invoices and of their payments, highest rate first. */
-export async function listInvoiceEntries(
-  db: Database,
-  invoiceIds: Iterable<string>,
-): Promise<LedgerEntry[]> {
-  return db
-    .select()
-    .from(ledgerEntries)
-    .where(isAnyOf(ledgerEntries.groupId, invoiceIds))
-    .orderBy(desc(ledgerEntries.vatRateE3));
 }
