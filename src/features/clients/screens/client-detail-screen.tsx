@@ -77,7 +77,7 @@ function ClientDetail({ client }: { client: ClientWithBalance }): ReactNode {
         list={documentList}
         header={<ClientOverview client={client} />}
         getKey={(summary) => summary.id}
-        renderRow={(summary) => <DocumentRow summary={summary} />}
+        renderRow={(summary) => <DocumentRow summary={summary} showsClient={false} />}
         empty={{
           icon: 'document-text-outline',
           title: 'No documents yet',

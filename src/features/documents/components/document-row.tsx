@@ -17,19 +17,27 @@ import { getDocumentLabel, NO_CLIENT_LABEL, STATUS_PILLS } from '../view/labels'
 import type { DocumentSummary } from '@/storage/schema/document-summaries';
 import type { ReactNode } from 'react';
 
+interface DocumentRowProps {
+  summary: DocumentSummary;
+  /** Pass false in the list of one client, to title the row by its type. */
+  showsClient?: boolean;
+}
+
 /** A row that opens the document. It belongs in a `List` or `RowGroup`. */
-export function DocumentRow({ summary }: { summary: DocumentSummary }): ReactNode {
+export function DocumentRow({ summary, showsClient = true }: DocumentRowProps): ReactNode {
   const { type, status, currency, totalMinor, openMinor } = summary;
   const today = useToday();
   const formatter = useFormatter();
   const isOverdue = countOverdueDays(summary, today) > 0;
   const detailColor = isOverdue ? 'danger' : 'muted';
+  const typeLabel = getDocumentLabel(summary);
+  const reference = summary.number ?? (showsClient ? typeLabel : null);
 
   return (
     <Touchable onPress={() => openDocument(summary.id)} style={styles.row}>
       <HStack>
-        <Text variant="medium" numberOfLines={1} style={styles.name}>
-          {summary.clientName ?? NO_CLIENT_LABEL}
+        <Text variant="medium" numberOfLines={2} style={styles.name}>
+          {showsClient ? (summary.clientName ?? NO_CLIENT_LABEL) : typeLabel}
         </Text>
         {type !== 'delivery_note' && (
           <Text
@@ -44,8 +52,7 @@ export function DocumentRow({ summary }: { summary: DocumentSummary }): ReactNod
       </HStack>
       <HStack wraps gap="xs" justify="space-between">
         <Text variant="small" color="muted" style={styles.detail}>
-          {summary.number ?? getDocumentLabel(summary)} ·{' '}
-          {describeKeyDate(summary, today, formatter)}
+          {[reference, describeKeyDate(summary, today, formatter)].filter(Boolean).join(' · ')}
         </Text>
         <HStack gap="xs">
           {status === 'open' && summary.isSent && !isOverdue && (
@@ -59,9 +66,9 @@ export function DocumentRow({ summary }: { summary: DocumentSummary }): ReactNod
           {formatter.formatMoney(openMinor, currency)} still open
         </Text>
       )}
-      {type === 'reminder' && (
+      {type === 'reminder' && showsClient && (
         <Text variant="label" color="muted">
-          {getDocumentLabel(summary)}
+          {typeLabel}
         </Text>
       )}
     </Touchable>

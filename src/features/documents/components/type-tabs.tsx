@@ -1,4 +1,4 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
@@ -10,6 +10,9 @@ import { LIST_TABS } from '../view/list-tabs';
 import type { DocumentListType } from '@/storage/schema/document-summaries';
 import type { ReactNode } from 'react';
 
+/** Below this window width, the four labels fit only if the longest takes two lines. */
+const MIN_SINGLE_LINE_WIDTH = 360;
+
 interface TypeTabsProps {
   value: DocumentListType;
   onChange(type: DocumentListType): void;
@@ -18,6 +21,7 @@ interface TypeTabsProps {
 /** Scrolls sideways where the four labels do not fit. */
 export function TypeTabs({ value, onChange }: TypeTabsProps): ReactNode {
   const colors = useColors();
+  const isNarrow = useWindowDimensions().width < MIN_SINGLE_LINE_WIDTH;
   return (
     <ScrollView
       horizontal
@@ -39,7 +43,7 @@ export function TypeTabs({ value, onChange }: TypeTabsProps): ReactNode {
               style={[styles.tab, { borderColor: isSelected ? colors.accent : colors.border }]}
             >
               <Text variant="label" color={isSelected ? 'accent' : 'muted'} align="center">
-                {tab.label}
+                {isNarrow ? tab.label.replace(' ', '\n') : tab.label}
               </Text>
             </Touchable>
           );

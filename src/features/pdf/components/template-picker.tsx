@@ -71,7 +71,13 @@ export function TemplatePicker({
                   </View>
                 )}
               </View>
-              <Text variant="label" color={isSelected ? 'accent' : 'text'} align="center">
+              <Text
+                adjustsFontSizeToFit
+                numberOfLines={1}
+                variant="label"
+                color={isSelected ? 'accent' : 'text'}
+                align="center"
+              >
                 {label}
               </Text>
             </Pressable>
