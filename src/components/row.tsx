@@ -52,7 +52,7 @@ export function Row({
   // On a narrow window or with large text, the title needs the decorative tile's width.
   const hasRoomForIcon = !trailing || width / fontScale >= MIN_WIDTH_FOR_ICON_AND_TRAILING;
   // With still less room, a wide trailing figure moves under the texts.
-  const wraps = width / fontScale < MIN_WIDTH_WITHOUT_WRAPPING;
+  const wraps = Boolean(trailing) && width / fontScale < MIN_WIDTH_WITHOUT_WRAPPING;
   const rowStyle = [styles.row, wraps && styles.wrappingRow];
   const isDisabled = Boolean(disabledReason);
   const detail = disabledReason || subtitle;
