@@ -21,7 +21,7 @@ const ADD_BUTTON_SIZE = 54;
 /** Less than the padding under the strip's text, which the button must not cover. */
 const ADD_BUTTON_OVERHANG = 6;
 
-export interface TabBarSlots {
+interface TabBarSlots {
   /** Shown above the tabs, on every screen of every tab. */
   strip?: ReactNode;
   /** The badge of the Documents tab. */

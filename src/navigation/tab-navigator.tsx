@@ -1,15 +1,16 @@
-import { Tabs } from 'expo-router/js-tabs';
+import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
 
-import { TabBar, TABS, type TabBarSlots } from './tab-bar';
+import { TABS } from './tab-bar';
 
 import type { ReactNode } from 'react';
 
-export function TabNavigator(slots: TabBarSlots): ReactNode {
+interface TabNavigatorProps {
+  renderTabBar(props: BottomTabBarProps): ReactNode;
+}
+
+export function TabNavigator({ renderTabBar }: TabNavigatorProps): ReactNode {
   return (
-    <Tabs
-      screenOptions={{ headerShown: false }}
-      tabBar={(props) => <TabBar {...props} {...slots} />}
-    >
+    <Tabs screenOptions={{ headerShown: false }} tabBar={renderTabBar}>
       {TABS.map(({ name }) => (
         <Tabs.Screen key={name} name={name} />
       ))}

@@ -1,3 +1,4 @@
+import { Deferred } from '@/components/deferred';
 import { QueryView } from '@/components/query-view';
 import { Screen } from '@/components/screen';
 import { SyncNotices } from '@/features/account/components/sync-notices';
@@ -37,7 +38,9 @@ export function DashboardScreen(): ReactNode {
             <ReservePrompt summary={reserve} />
             <QuickActions />
             <OverdueInvoices />
-            <YearCard year={reserve.currentYear} months={months} />
+            <Deferred>
+              <YearCard year={reserve.currentYear} months={months} />
+            </Deferred>
           </>
         )}
       </QueryView>

@@ -29,7 +29,7 @@ interface FinaliseSheetProps {
   draft: DraftInput;
   onDismiss(): void;
   /** Called before the share sheet opens. It must unmount this sheet. */
-  onFinalised(document: FinalisedDocument): void;
+  onFinalised(document: FinalisedDocument): Promise<void> | void;
   /** Called to correct a draft that cannot be finalised. The default is `onDismiss`. */
   onEdit?(): void;
 }
@@ -58,7 +58,7 @@ function FinaliseConfirmation({
 
   const finalisation = useAction(async ({ sendsDocument }: { sendsDocument: boolean }) => {
     const issuedDocument = await store.write((tx) => finaliseDraft(tx, draft, { refundMethod }));
-    onFinalised(issuedDocument);
+    await onFinalised(issuedDocument);
     if (sendsDocument) await sendDocument(issuedDocument.id);
   });
 

@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/button';
+import { Deferred } from '@/components/deferred';
 import { EmptyState } from '@/components/empty-state';
 import { HStack } from '@/components/flex';
 import { QueryView } from '@/components/query-view';
@@ -11,7 +12,6 @@ import { closeScreen } from '@/components/screen-header';
 import { useIsEmailOffered } from '@/features/email/hooks/use-is-email-offered';
 import { DocumentPreview } from '@/features/pdf/components/document-preview';
 import { useToday } from '@/providers/today-provider';
-import { useLiveQuery } from '@/providers/use-live-query';
 
 import { CommandMenu } from '../components/command-menu';
 import { CommandRows } from '../components/command-rows';
@@ -22,9 +22,11 @@ import { PaymentsSection } from '../components/payments-section';
 import { RelatedSection } from '../components/related-section';
 import { StatusCard } from '../components/status-card';
 import { useCommandHandlers, type SheetRequest } from '../hooks/use-command-handlers';
-import { findDocumentDetail, type DocumentDetail } from '../repositories/document-detail';
+import { useDocumentDetail } from '../hooks/use-document-detail';
 import { getDetailCommands, type CommandName } from '../view/commands';
 import { getDocumentHeading } from '../view/labels';
+
+import type { DocumentDetail } from '../repositories/document-detail';
 
 function DocumentDetailView({ detail }: { detail: DocumentDetail }): ReactNode {
   const { summary } = detail;
@@ -57,10 +59,12 @@ function DocumentDetailView({ detail }: { detail: DocumentDetail }): ReactNode {
       </StatusCard>
       <DetailNotices detail={detail} onRefund={handlers.refund} />
       <DocumentPreview documentId={summary.id} />
-      <PaymentsSection detail={detail} />
-      <HistorySection detail={detail} />
-      <RelatedSection detail={detail} />
-      <CommandRows title="Actions" commands={offeredCommands} onSelect={runCommand} />
+      <Deferred>
+        <PaymentsSection detail={detail} />
+        <HistorySection detail={detail} />
+        <RelatedSection detail={detail} />
+        <CommandRows title="Actions" commands={offeredCommands} onSelect={runCommand} />
+      </Deferred>
       {sheetRequest && (
         <DetailSheet request={sheetRequest} detail={detail} onClose={() => setSheetRequest(null)} />
       )}
@@ -83,9 +87,7 @@ function MissingDocumentView(): ReactNode {
 
 export function DocumentDetailScreen(): ReactNode {
   const { documentId } = useLocalSearchParams<{ documentId: string }>();
-  const query = useLiveQuery(['document-detail', documentId], (db) =>
-    findDocumentDetail(db, documentId),
-  );
+  const query = useDocumentDetail(documentId);
   return (
     <QueryView query={query} screenTitle="Document">
       {(detail) => (detail ? <DocumentDetailView detail={detail} /> : <MissingDocumentView />)}

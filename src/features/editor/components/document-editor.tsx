@@ -9,6 +9,7 @@ import { useDiscardGuard } from '@/components/form/use-discard-guard';
 import { Screen } from '@/components/screen';
 import { describeError } from '@/domain/errors';
 import { FinaliseSheet } from '@/features/documents/components/finalise-sheet';
+import { usePrefetchDocumentDetail } from '@/features/documents/hooks/use-document-detail';
 import { DOCUMENT_TYPE_LABELS } from '@/features/documents/view/labels';
 import { ExchangeRateField } from '@/features/exchange-rates/components/exchange-rate-field';
 import { useOpenFromModal } from '@/navigation/use-open-from-modal';
@@ -50,6 +51,7 @@ export function DocumentEditor({ data }: { data: EditorData }): ReactNode {
   const confirm = useConfirm();
   const formatter = useFormatter();
   const openFromModal = useOpenFromModal();
+  const prefetchDetail = usePrefetchDocumentDetail();
   const draftForm = useDraftForm(draft);
   const { form, header, lines, input } = draftForm;
   const client = useClient(header.clientId);
@@ -62,15 +64,16 @@ export function DocumentEditor({ data }: { data: EditorData }): ReactNode {
   );
 
   // The detail screen resolves a finalised draft's id to the document issued from it.
-  function openDocument(): void {
+  async function openDocument(): Promise<void> {
     autosave.stopSaving();
+    await prefetchDetail(draft.id);
     allowRemoval();
     openFromModal(`/documents/${draft.id}`);
   }
 
   async function saveAndOpenDraft(): Promise<void> {
     await autosave.saveNow();
-    openDocument();
+    await openDocument();
   }
 
   async function openPreview(): Promise<void> {
