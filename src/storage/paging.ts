@@ -3,7 +3,9 @@ import { and, asc, desc, sql, type SQL } from 'drizzle-orm';
 import type { SqlValue } from './driver';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 
-const DEFAULT_PAGE_SIZE = 30;
+const FIRST_PAGE_SIZE = 30;
+/** A commit reloads every page that a list has loaded, so a long list needs few of them. */
+const LATER_PAGE_SIZE = 150;
 
 /** The sort key of the last row of the previous page, or null for the first page. */
 export type Cursor = SqlValue[] | null;
@@ -36,7 +38,8 @@ export async function selectPage<Row>(
   query: PageableQuery<Row>,
   options: PageOptions<NoInfer<Row>>,
 ): Promise<Page<Row>> {
-  const { sortColumns, direction, cursor, pageSize = DEFAULT_PAGE_SIZE } = options;
+  const { sortColumns, direction, cursor } = options;
+  const { pageSize = cursor === null ? FIRST_PAGE_SIZE : LATER_PAGE_SIZE } = options;
   const operator = sql.raw(direction === 'asc' ? '>' : '<');
   const isAfterCursor = cursor ? sql`${sortColumns} ${operator} ${cursor}` : undefined;
   const rows = await query

@@ -9,19 +9,33 @@ import { SearchField } from '@/components/search-field';
 import { FilteredDocumentList } from '../components/filtered-document-list';
 import { TypeTabs } from '../components/type-tabs';
 import { openNewDocumentEditor } from '../routes';
-import { getStatusFilterLabel, INVOICES_TAB, LIST_TABS } from '../view/list-tabs';
+import { getStatusFilterLabel, INVOICES_TAB, LIST_TABS, type ListTab } from '../view/list-tabs';
+
+import type { StatusFilter } from '../repositories/document-list';
 
 const ALL_STATUSES = 'all';
+
+function StatusChips({ tab, status }: { tab: ListTab; status?: StatusFilter }): ReactNode {
+  const statusOptions = [
+    { value: ALL_STATUSES, label: 'All' },
+    ...tab.statusFilters.map((filter) => ({ value: filter, label: getStatusFilterLabel(filter) })),
+  ];
+  return (
+    <ChipGroup
+      key={tab.value}
+      label="Filter by status"
+      options={statusOptions}
+      value={status ?? ALL_STATUSES}
+      onChange={(filter) => router.setParams({ status: filter })}
+    />
+  );
+}
 
 export function DocumentListScreen(): ReactNode {
   const params = useLocalSearchParams<{ type?: string; status?: string }>();
   const [search, setSearch] = useState('');
   const tab = LIST_TABS.find(({ value }) => value === params.type) ?? INVOICES_TAB;
   const status = tab.statusFilters.find((filter) => filter === params.status);
-  const statusOptions = [
-    { value: ALL_STATUSES, label: 'All' },
-    ...tab.statusFilters.map((filter) => ({ value: filter, label: getStatusFilterLabel(filter) })),
-  ];
 
   return (
     <Screen
@@ -45,13 +59,7 @@ export function DocumentListScreen(): ReactNode {
             onChange={(type) => router.setParams({ type, status: ALL_STATUSES })}
           />
           <SearchField label="Search by number or client" onChangeText={setSearch} />
-          <ChipGroup
-            key={tab.value}
-            label="Filter by status"
-            options={statusOptions}
-            value={status ?? ALL_STATUSES}
-            onChange={(filter) => router.setParams({ status: filter })}
-          />
+          <StatusChips tab={tab} status={status} />
         </>
       }
     >
