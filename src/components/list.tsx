@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { radius, spacing } from '@/theme/metrics';
 import { useColors } from '@/theme/use-colors';
@@ -84,6 +84,8 @@ export function List<Row>({
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
       automaticallyAdjustKeyboardInsets
+      // Android has no keyboard insets, so its keyboard would cover the last rows.
+      keyboardDismissMode={Platform.OS === 'android' ? 'on-drag' : 'none'}
     />
   );
 }
