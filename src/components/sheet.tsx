@@ -43,46 +43,53 @@ export function Sheet({
   const insets = useSafeAreaInsets();
   return (
     <Overlay role="dialog" label={title} onDismiss={onClose}>
-      <KeyboardAvoidingView
-        behavior="padding"
-        keyboardVerticalOffset={-insets.bottom}
+      {/* Reanimated ends an entering animation on the frame that the view had at its start. The
+          keyboard or a query can resize the sheet meanwhile, so a full-size view slides instead. */}
+      <Animated.View
+        entering={SlideInDown.duration(OVERLAY_ANIMATION_MS)}
+        exiting={SlideOutDown.duration(OVERLAY_ANIMATION_MS)}
         pointerEvents="box-none"
-        style={[styles.container, { paddingTop: insets.top + spacing.xl }]}
+        style={styles.fill}
       >
-        <Animated.View
-          entering={SlideInDown.duration(OVERLAY_ANIMATION_MS)}
-          exiting={SlideOutDown.duration(OVERLAY_ANIMATION_MS)}
-          style={[
-            styles.sheet,
-            !isScrollable && styles.fill,
-            {
-              backgroundColor: colors.page,
-              borderColor: colors.border,
-              paddingBottom: insets.bottom,
-            },
-          ]}
+        <KeyboardAvoidingView
+          behavior="padding"
+          keyboardVerticalOffset={-insets.bottom}
+          pointerEvents="box-none"
+          style={[styles.container, { paddingTop: insets.top + spacing.xl }]}
         >
-          <View style={styles.header}>
-            <Text role="heading" variant="title" numberOfLines={2} style={styles.fill}>
-              {title}
-            </Text>
-            <IconButton icon="close" label="Close" color="muted" onPress={onClose} />
+          <View
+            style={[
+              styles.sheet,
+              !isScrollable && styles.fill,
+              {
+                backgroundColor: colors.page,
+                borderColor: colors.border,
+                paddingBottom: insets.bottom,
+              },
+            ]}
+          >
+            <View style={styles.header}>
+              <Text role="heading" variant="title" numberOfLines={2} style={styles.fill}>
+                {title}
+              </Text>
+              <IconButton icon="close" label="Close" color="muted" onPress={onClose} />
+            </View>
+            {toolbar ? <View style={styles.toolbar}>{toolbar}</View> : null}
+            <GutterContext value={spacing.lg}>
+              {isScrollable ? (
+                <SheetScrollBody>{children}</SheetScrollBody>
+              ) : (
+                <View style={styles.fill}>{children}</View>
+              )}
+            </GutterContext>
+            {footer ? (
+              <DoubleTapGuard style={[styles.footer, { borderColor: colors.border }]}>
+                {footer}
+              </DoubleTapGuard>
+            ) : null}
           </View>
-          {toolbar ? <View style={styles.toolbar}>{toolbar}</View> : null}
-          <GutterContext value={spacing.lg}>
-            {isScrollable ? (
-              <SheetScrollBody>{children}</SheetScrollBody>
-            ) : (
-              <View style={styles.fill}>{children}</View>
-            )}
-          </GutterContext>
-          {footer ? (
-            <DoubleTapGuard style={[styles.footer, { borderColor: colors.border }]}>
-              {footer}
-            </DoubleTapGuard>
-          ) : null}
-        </Animated.View>
-      </KeyboardAvoidingView>
+        </KeyboardAvoidingView>
+      </Animated.View>
     </Overlay>
   );
 }

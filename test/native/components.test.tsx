@@ -1,9 +1,10 @@
 import { expect, jest, test } from '@jest/globals';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { BackHandler, Platform } from 'react-native';
+import { BackHandler, Platform, ScrollView } from 'react-native';
 
 import { Button } from '@/components/button';
 import { DatePicker } from '@/components/form/date-field';
+import { List } from '@/components/list';
 import { Sheet } from '@/components/sheet';
 import { UiProvider } from '@/components/ui-provider';
 import { RuleError } from '@/domain/errors';
@@ -57,7 +58,19 @@ test('a sheet hides the screen under it from screen readers', async () => {
   expect(screen.queryByRole('button', { name: 'Save' })).toBeNull();
 });
 
+test('the view that the keyboard resizes has no entering animation', async () => {
+  await renderComponent(<Sheet title="Options" onClose={() => {}} />);
+  const keyboardAvoidingView = screen.UNSAFE_getByProps({ behavior: 'padding' });
+  expect(keyboardAvoidingView.findAll((node) => node.props.entering).length).toBe(0);
+});
+
 if (Platform.OS === 'android') {
+  test('a list dismisses the keyboard on a drag', async () => {
+    const empty = { icon: 'search', title: 'No rows', action: { label: 'Add', onPress() {} } };
+    await renderComponent(<List list={{ rows: [] }} empty={empty} />);
+    expect(screen.UNSAFE_getByType(ScrollView).props.keyboardDismissMode).toBe('on-drag');
+  });
+
   test('Back closes the topmost sheet', async () => {
     const addBackListener = jest.spyOn(BackHandler, 'addEventListener');
     const onClose = jest.fn();
