@@ -6,9 +6,9 @@ import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 import { QueriesActiveContext } from '@/providers/use-live-query';
 import { useColors } from '@/theme/use-colors';
 
+import { hideToast } from './toast';
 import { useAndroidBack } from './use-android-back';
 
-import { hideToast } from './toast';
 
 export const OVERLAY_ANIMATION_MS = 200;
 
@@ -63,6 +63,8 @@ export function Overlay({ role, label, onDismiss, children }: OverlayProps): Rea
         aria-modal
         aria-label={label}
         aria-hidden={!isTopmost}
+        // A flattened view has no native view to receive the escape gesture.
+        collapsable={false}
         onAccessibilityEscape={onDismiss}
         style={[StyleSheet.absoluteFill, !isScreenFocused && styles.hidden]}
       >
