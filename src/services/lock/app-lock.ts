@@ -59,7 +59,7 @@ export async function openAppLock(
   }));
   let timeoutStartedAt = 0;
 
-  async function authenticate(request: AuthenticationRequest): Promise<AuthenticationResult> {
+  async function authenticateUser(request: AuthenticationRequest): Promise<AuthenticationResult> {
     state.setState({ isPrompting: true });
     const result = await biometrics.authenticate(request).catch((error: unknown) => {
       console.warn('biometrics.authenticate rejected', error);
@@ -88,7 +88,7 @@ export async function openAppLock(
 
   const requestUnlock: AppLock['requestUnlock'] = async ({ allowsPasscode }) => {
     if (state.getState().isPrompting) return;
-    const result = await authenticate({ promptMessage: 'Unlock Billwren', allowsPasscode });
+    const result = await authenticateUser({ promptMessage: 'Unlock Billwren', allowsPasscode });
     if (result === 'success') return unlockApp();
     state.setState(({ fallback, failedPromptCount: previousCount }) => {
       const failedPromptCount = previousCount + 1;
@@ -118,7 +118,7 @@ export async function openAppLock(
 
     async setEnabled(isEnabled) {
       const promptMessage = isEnabled ? 'Turn on the lock' : 'Turn off the lock';
-      const result = await authenticate({ promptMessage, allowsPasscode: true });
+      const result = await authenticateUser({ promptMessage, allowsPasscode: true });
       // Removing the phone's screen lock takes its passcode, and must not lock the owner out.
       const isAllowed = result === 'success' || (result === 'no_screen_lock' && !isEnabled);
       if (!isAllowed) return;
