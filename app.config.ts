@@ -45,7 +45,8 @@ const config: ExpoConfig = {
   },
   plugins: [
     ['expo-router', { sitemap: false }],
-    'expo-localization',
+    // The screens are in English, which Android would mirror on an Arabic or Hebrew phone.
+    ['expo-localization', { supportsRTL: false }],
     ['expo-sqlite', { useSQLCipher: true }],
     ['expo-secure-store', { faceIDPermission: FACE_ID_REASON }],
     ['expo-local-authentication', { faceIDPermission: FACE_ID_REASON }],
