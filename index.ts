@@ -12,14 +12,14 @@ import { printFonts } from '@/services/device/print-fonts';
 import { printer } from '@/services/device/printer';
 import { secretStore } from '@/services/device/secret-store';
 import { scheduleSharedCopyCleanup, shareSheet } from '@/services/device/share-sheet';
-import { start } from '@/start';
+import { startApp } from '@/start';
 
 deleteModuleOutput();
 scheduleSharedCopyCleanup();
 
 const keyring = createKeyring(secretStore);
 
-start({
+startApp({
   backend: createBackend({
     serverUrl: process.env.EXPO_PUBLIC_SERVER_URL,
     iosClientId: process.env.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID,

@@ -6,7 +6,7 @@ import { cryptography } from '@/services/device/cryptography';
 import { addFileEncryption } from '@/services/device/file-encryption';
 import { createImageService } from '@/services/device/image-service';
 import { createKeyring } from '@/services/device/keyring';
-import { start } from '@/start';
+import { startApp } from '@/start';
 
 import { installConsoleControls } from './controls';
 import { seedDatabase } from './seed';
@@ -27,7 +27,7 @@ function startWithStandIns(): void {
   keepCoveredScreensLaidOut();
   const keyring = createKeyring(secretStore);
 
-  const lifecycle = start({
+  const lifecycle = startApp({
     backend,
     clock,
     cryptography,

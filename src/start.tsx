@@ -1,4 +1,5 @@
 import { registerRootComponent } from 'expo';
+import { preventAutoHideAsync } from 'expo-splash-screen';
 
 import { createLifecycle, type Lifecycle } from '@/services/lifecycle';
 import { useAppearanceStore } from '@/stores/appearance-store';
@@ -14,7 +15,9 @@ function resetSettings(): void {
 }
 
 /** Opens the database and registers the app, running on `services`. */
-export function start(services: Services): Lifecycle {
+export function startApp(services: Services): Lifecycle {
+  // UiProvider renders nothing until the fonts have loaded, and then hides the splash screen.
+  void preventAutoHideAsync();
   const lifecycle = createLifecycle(services, resetSettings);
   void lifecycle.openRuntime();
   registerRootComponent(() => <Root lifecycle={lifecycle} context={routes} />);

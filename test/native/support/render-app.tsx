@@ -5,20 +5,20 @@ import { Profiler } from 'react';
 
 import { Root } from '@/root';
 import { createLifecycle } from '@/services/lifecycle';
-import { start } from '@/start';
+import { startApp } from '@/start';
 
 import './keychain';
 import '../../../index';
 import { createTestClock, openSqlite } from '../../support/store';
 
 // These two need Metro: one for require.context, the other for its WOFF2 assets.
-jest.mock('@/start', () => ({ start: jest.fn() }));
+jest.mock('@/start', () => ({ startApp: jest.fn() }));
 jest.mock('@/services/device/print-fonts', () => ({ printFonts: { loadFont: async () => '' } }));
 configure({ asyncUtilTimeout: 20_000 });
 
 const IDLE_INTERVAL_MS = 10;
 const IDLE_INTERVAL_COUNT = 4;
-const [productionServices] = start.mock.lastCall;
+const [productionServices] = startApp.mock.lastCall;
 
 const routeContext = getMockContext('src/app');
 
