@@ -19,7 +19,7 @@ export function runDatabaseCommand(command: (db: Database) => Promise<void>): vo
   });
 }
 
-/** The handlers stay installed, as npm and tsx forward a signal that the process also receives. */
+/** The handlers stay installed, as npm forwards a signal that the process also receives. */
 export function waitForShutdownSignal(): Promise<void> {
   return new Promise((resolve) => {
     process.on('SIGINT', () => resolve());
