@@ -1,3 +1,4 @@
+import { countBatchRecords } from '@/protocol/batch';
 import { resolveMerge, type Revision } from '@/protocol/merge';
 import { formatRecordKey, type PushReply, type RecordKey } from '@/protocol/sync';
 
@@ -13,6 +14,7 @@ export type VersionedRecord = ValidRecord & { version: number };
 export interface PushPlan {
   writes: VersionedRecord[];
   accepted: PushReply['accepted'];
+  /** The first conflicts, as many as fit in MAX_BATCH_BYTES. */
   conflictKeys: RecordKey[];
   /** The files that accepted records refer to. */
   fileIds: Set<string>;
@@ -29,10 +31,10 @@ export interface StoredState {
 /** Merges a batch against the stored revisions, and assigns versions to the records that win. */
 export function planPush(pushedRecords: ValidRecord[], state: StoredState): PushPlan {
   const revisions = new Map(state.revisions.map((stored) => [formatRecordKey(stored), stored]));
-  const plan: PushPlan = {
+  const conflicts: StoredRevision[] = [];
+  const plan: Omit<PushPlan, 'conflictKeys'> = {
     writes: [],
     accepted: [],
-    conflictKeys: [],
     fileIds: new Set(),
     addedBytes: 0,
     lastVersion: state.lastVersion,
@@ -43,8 +45,8 @@ export function planPush(pushedRecords: ValidRecord[], state: StoredState): Push
     const stored = revisions.get(formatRecordKey(record));
     const outcome =
       entity === 'profile' && state.keepsProfile ? 'keep' : resolveMerge(stored, record);
-    if (outcome === 'keep') {
-      plan.conflictKeys.push({ entity, recordId });
+    if (stored && outcome === 'keep') {
+      conflicts.push(stored);
       continue;
     }
 
@@ -56,5 +58,5 @@ export function planPush(pushedRecords: ValidRecord[], state: StoredState): Push
       plan.addedBytes += record.byteLength - (stored?.byteLength ?? 0);
     }
   }
-  return plan;
+  return { ...plan, conflictKeys: conflicts.slice(0, countBatchRecords(conflicts)) };
 }

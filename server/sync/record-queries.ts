@@ -1,7 +1,6 @@
-import { and, eq, inArray, isNotNull, or, sql, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, isNotNull, or, sql } from 'drizzle-orm';
 
 import {
-  formatRecordKey,
   MONEY_ENTITIES,
   SETTINGS_ENTITIES,
   type RecordKey,
@@ -25,20 +24,16 @@ const stampColumns = {
 const remoteRecordColumns = { ...stampColumns, data: records.data };
 
 /** Also matches records of other entities with the same id, such as a document's annotations. */
-function matchesRecordIds(accountId: string, keys: RecordKey[]): SQL | undefined {
-  const recordIds = sql.param(keys.map((key) => key.recordId));
-  return and(eq(records.accountId, accountId), sql`${records.recordId} = any(${recordIds})`);
-}
-
 export function findRevisions(
   db: Database,
   accountId: string,
   keys: RecordKey[],
 ): Promise<StoredRevision[]> {
+  const recordIds = sql.param(keys.map((key) => key.recordId));
   return db
     .select({ ...stampColumns, isFinalised: records.isFinalised, byteLength: records.byteLength })
     .from(records)
-    .where(matchesRecordIds(accountId, keys));
+    .where(and(eq(records.accountId, accountId), sql`${records.recordId} = any(${recordIds})`));
 }
 
 export async function findRemoteRecords(
@@ -47,12 +42,14 @@ export async function findRemoteRecords(
   keys: RecordKey[],
 ): Promise<RemoteRecord[]> {
   if (keys.length === 0) return [];
-  const formattedKeys = new Set(keys.map(formatRecordKey));
-  const rows = await db
+  const keyConditions = keys.map(
+    ({ entity, recordId }) =>
+      sql`(${records.recordId} = ${recordId} and ${records.entity} = ${entity})`,
+  );
+  return db
     .select(remoteRecordColumns)
     .from(records)
-    .where(matchesRecordIds(accountId, keys));
-  return rows.filter((row) => formattedKeys.has(formatRecordKey(row)));
+    .where(and(eq(records.accountId, accountId), or(...keyConditions)));
 }
 
 export function findSettingsRecords(db: Database, accountId: string): Promise<RemoteRecord[]> {

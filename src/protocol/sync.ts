@@ -55,7 +55,10 @@ export const pushRequestSchema = z.object({
 
 export const pushReplySchema = z.object({
   accepted: z.array(recordKeySchema.extend({ version: versionSchema })),
-  /** The stored revisions that won over pushed ones. */
+  /**
+   * The stored revisions that won over pushed ones, up to MAX_BATCH_BYTES. A conflicting record
+   * beyond that size gets no result, and the phone pushes it again.
+   */
   conflicts: z.array(remoteRecordSchema),
   rejected: z.array(recordKeySchema.extend({ reason: z.string() })),
   /** Files that the accepted records refer to and the server does not have. */

@@ -19,7 +19,7 @@ import { disconnectPhone, interceptNextRequest, issueInvoice, loseNextReply } fr
 import { startLocalServer } from '../../dev/server/local-server';
 import { openPhone, openPhonePair, syncPhones } from '../support/phone';
 import { buildClient, buildDraft, buildExpense, buildLine, buildProfile } from '../support/records';
-import { buildFile } from '../support/server';
+import { buildFile, buildPushedRecord } from '../support/server';
 
 const client = buildClient({ paymentTermDays: 30 });
 let server, first, second;
@@ -34,6 +34,30 @@ async function shareRecord(entity, record) {
   await first.saveRecord(entity, record);
   await syncPhones(first, second);
 }
+
+describe('conflicts above the byte cap', () => {
+  const lines = Array.from({ length: 60 }, () => buildLine({ description: 'x'.repeat(10_000) }));
+  const drafts = [buildDraft({ lines }), buildDraft({ lines })];
+  const winningRecords = drafts.map((draft) =>
+    buildPushedRecord('document', draft, { updatedAt: Date.UTC(2100, 0) }),
+  );
+
+  test('are left out of a push reply', async () => {
+    await second.api.pushRecords(winningRecords);
+    const losingRecords = drafts.map(({ id }) => buildPushedRecord('document', buildDraft({ id })));
+    expect((await first.api.pushRecords(losingRecords)).conflicts).toHaveLength(1);
+  });
+
+  test('all reach the phone in one sync', async () => {
+    for (const { id } of drafts) await first.saveRecord('document', buildDraft({ id }));
+    interceptNextRequest(first, '/sync/push', async (sendRequest) => {
+      await second.api.pushRecords(winningRecords);
+      return sendRequest();
+    });
+    await syncPhones(first);
+    for (const draft of drafts) expect(await first.findRecord('document', draft.id)).toEqual(draft);
+  });
+});
 
 describe('records', () => {
   test.each([

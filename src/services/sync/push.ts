@@ -40,7 +40,7 @@ async function findUnchangedStates(
   return unchangedStates;
 }
 
-/** A record that was edited during the push is left dirty, and the next batch sends it again. */
+/** A record without a result, or edited during the push, stays dirty for the next batch. */
 async function applyPushReply(
   tx: Transaction,
   sentRecords: PushedRecord[],
@@ -87,7 +87,7 @@ async function requestPush(api: ApiClient, { records, byteLength }: PushBatch): 
   }
   const reply = await api.pushRecords(records);
   const resultCount = reply.accepted.length + reply.conflicts.length + reply.rejected.length;
-  if (resultCount !== records.length) {
+  if (resultCount === 0 || resultCount > records.length) {
     throw new ApiError('invalid_reply', `${resultCount} results for ${records.length} records`);
   }
   return reply;
