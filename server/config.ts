@@ -1,10 +1,14 @@
 import { z } from 'zod';
 
 const requiredSchema = z.string({ error: 'is missing' });
-const positiveIntegerSchema = z.coerce.number().pipe(z.int().positive());
+const numberSchema = z.coerce.number('must be a number');
+const positiveIntegerSchema = numberSchema.pipe(z.int().positive());
 const listSchema = requiredSchema
   .transform((text) => text.split(/[\s,]+/).filter(Boolean))
   .pipe(z.array(z.string()).min(1, 'must list at least one value'));
+const proxySchema = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], {
+  error: 'must list IP addresses or CIDR ranges',
+});
 
 export const databaseConfigSchema = z.object({
   DATABASE_URL: requiredSchema.regex(/^postgres(ql)?:\/\//, 'must start with postgres://'),
@@ -14,9 +18,9 @@ export const serverConfigSchema = databaseConfigSchema
   .extend({
     GOOGLE_CLIENT_IDS: listSchema,
     HOST: z.string().default('127.0.0.1'),
-    PORT: z.coerce.number().pipe(z.int().min(0).max(65_535)).default(3000),
+    PORT: numberSchema.pipe(z.int().min(0).max(65_535)).default(3000),
     DATABASE_POOL_SIZE: positiveIntegerSchema.default(10),
-    TRUSTED_PROXIES: listSchema.optional(),
+    TRUSTED_PROXIES: listSchema.pipe(z.array(proxySchema)).optional(),
     RATE_LIMIT_PER_MINUTE: positiveIntegerSchema.default(1200),
     ACCOUNT_STORAGE_MB: positiveIntegerSchema.default(10_240),
     OCR_WORKERS: positiveIntegerSchema.default(1),
@@ -31,6 +35,8 @@ export const serverConfigSchema = databaseConfigSchema
   .refine((config) => (config.SMTP_URL === undefined) === (config.MAIL_FROM === undefined), {
     path: ['MAIL_FROM'],
     error: 'must be set together with SMTP_URL',
+    // By default, zod skips a refinement once another variable is invalid.
+    when: () => true,
   });
 export type ServerConfig = z.infer<typeof serverConfigSchema>;
 

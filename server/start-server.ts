@@ -4,6 +4,7 @@ import { FILE_TIMEOUT_MS } from '@/protocol/limits';
 
 import { registerApi } from './api';
 import { openDatabase } from './database/connection';
+import { handleError } from './http/errors';
 import { scheduleMaintenance } from './maintenance';
 
 import type { ServerContext } from './context';
@@ -36,6 +37,7 @@ export async function startServer({
     trustProxy: config.TRUSTED_PROXIES ?? false,
     bodyLimit: DEFAULT_BODY_LIMIT_BYTES,
     requestTimeout: FILE_TIMEOUT_MS,
+    frameworkErrors: handleError,
   });
 
   async function close(): Promise<void> {

@@ -18,8 +18,9 @@ function toLetters(index: number): string {
 
 /** Returns `preferredLetter` if it is unused, or else the first unused of B, C and so on. */
 export function chooseSeriesLetter(usedLetters: string[], preferredLetter = ''): string {
+  const usedLetterSet = new Set(usedLetters);
   let letter = preferredLetter;
-  for (let index = 1; usedLetters.includes(letter); index++) letter = toLetters(index);
+  for (let index = 1; usedLetterSet.has(letter); index++) letter = toLetters(index);
   return letter;
 }
 

@@ -103,6 +103,11 @@ test.each([
   expect(response.statusCode).toBe(413);
 });
 
+test('answers a malformed URL with one of the listed error codes', async () => {
+  const response = await fetch(`${server.url}/media/%E0%A4%A`, { headers });
+  expect((await response.json()).code).toBe('invalid_request');
+});
+
 test('refuses a file one byte above the limit', async () => {
   await expect(uploadText('x'.repeat(MAX_FILE_BYTES + 1))).rejects.toMatchObject({
     code: 'too_large',
