@@ -10,14 +10,14 @@ import { createImageService } from '@/services/device/image-service';
 import { createKeyring } from '@/services/device/keyring';
 import { printFonts } from '@/services/device/print-fonts';
 import { printer } from '@/services/device/printer';
-import { secretStore } from '@/services/device/secret-store';
+import { secretStore, transferableSecretStore } from '@/services/device/secret-store';
 import { scheduleSharedCopyCleanup, shareSheet } from '@/services/device/share-sheet';
 import { startApp } from '@/start';
 
 deleteModuleOutput();
 scheduleSharedCopyCleanup();
 
-const keyring = createKeyring(secretStore);
+const keyring = createKeyring(transferableSecretStore);
 
 startApp({
   backend: createBackend({

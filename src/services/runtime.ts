@@ -1,6 +1,7 @@
 import { openStore, type Store } from '@/storage/store';
 
 import { createAccountService, type AccountService } from './account/account-service';
+import { ensureDeviceId } from './account/device-id';
 import { openSession, type Session } from './account/session';
 import { createHttpApiClient } from './api/http-api-client';
 import { createFileRepository, type FileRepository } from './files/file-repository';
@@ -28,6 +29,7 @@ export async function openRuntime(services: Services): Promise<Runtime> {
     createBackup: databaseFile.createBackup,
     getNow: clock.getNow,
     createId: cryptography.createId,
+    deviceId: await ensureDeviceId(services),
   });
   const session = await openSession(store, services.secretStore);
   const api = createHttpApiClient(services.backend, session);

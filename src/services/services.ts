@@ -125,6 +125,7 @@ export interface Services {
   cryptography: Cryptography;
   databaseFile: DatabaseFile;
   fileStore: FileStore;
+  /** A backup must not carry its entries to another phone. */
   secretStore: SecretStore;
   printer: Printer;
   printFonts: PrintFonts;

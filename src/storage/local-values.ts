@@ -30,5 +30,8 @@ export function defineLocalValue<T>(
 
 export const installationIdValue = defineLocalValue('installationId', z.string().nullable(), null);
 
+/** The phone that last opened this database. */
+export const deviceIdValue = defineLocalValue('deviceId', z.string().nullable(), null);
+
 /** The letter of this phone's number series. */
 export const seriesLetterValue = defineLocalValue('seriesLetter', seriesLetterSchema, '');

@@ -1,7 +1,7 @@
 import { createDatabase, type Database } from './database';
 import { runInTransaction, type SqlDriver } from './driver';
 import { createJobQueue } from './job-queue';
-import { installationIdValue } from './local-values';
+import { deviceIdValue, installationIdValue } from './local-values';
 import { migrateDatabase, type MigrationOptions } from './migrate';
 import { createTransaction, type Transaction } from './transaction';
 
@@ -36,13 +36,20 @@ export interface StoreOptions extends MigrationOptions {
   driver: SqlDriver;
   getNow(): number;
   createId(): string;
+  /** Identifies the phone. A database that another phone last opened gets a new installation id. */
+  deviceId?: string;
 }
 
-async function ensureInstallationId(db: Database, createId: () => string): Promise<string> {
+async function ensureInstallationId(
+  db: Database,
+  { createId, deviceId }: StoreOptions,
+): Promise<string> {
   const storedId = await installationIdValue.read(db);
-  if (storedId !== null) return storedId;
+  const isNewDevice = deviceId !== undefined && deviceId !== (await deviceIdValue.read(db));
+  if (storedId !== null && !isNewDevice) return storedId;
   const installationId = createId();
   await installationIdValue.write(db, installationId);
+  if (isNewDevice) await deviceIdValue.write(db, deviceId);
   return installationId;
 }
 
@@ -52,7 +59,7 @@ export async function openStore(options: StoreOptions): Promise<Store> {
   await migrateDatabase(driver, options);
   await driver.executeScript(`PRAGMA cache_size = -${PAGE_CACHE_KIB}`);
   const db = createDatabase(driver);
-  const installationId = await ensureInstallationId(db, createId);
+  const installationId = await ensureInstallationId(db, options);
   const listeners = new Set<(commit: Commit) => void>();
   const jobQueue = createJobQueue();
   let isClosed = false;

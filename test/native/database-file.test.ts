@@ -21,6 +21,15 @@ beforeEach(() => {
   jest.spyOn(console, 'warn').mockImplementation(() => {});
 });
 
+test('an iOS backup carries the encryption keys to another phone, but not the device id', async () => {
+  await launchApp();
+  const optionsByKey = setItemAsync.mock.calls.map(([key, , options]) => [key, options]);
+  expect(Object.fromEntries(optionsByKey)).toEqual({
+    encryptionKeys: { keychainAccessible: 'AFTER_FIRST_UNLOCK' },
+    deviceId: { keychainAccessible: 'AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY' },
+  });
+});
+
 test('a database without its key is refused, and no new key is created', async () => {
   await launchApp();
   keychain.clear();

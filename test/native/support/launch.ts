@@ -4,12 +4,12 @@ import { cryptography } from '@/services/device/cryptography';
 import { createDatabaseFile } from '@/services/device/database-file';
 import { createFileStore } from '@/services/device/file-store';
 import { createKeyring } from '@/services/device/keyring';
-import { secretStore } from '@/services/device/secret-store';
+import { secretStore, transferableSecretStore } from '@/services/device/secret-store';
 import { createLifecycle } from '@/services/lifecycle';
 
 /** Opens the storage adapters as a new process would. `overrides` replaces or adds services. */
 export async function launchApp(overrides = {}, resetSettings = () => {}) {
-  const keyring = createKeyring(secretStore);
+  const keyring = createKeyring(transferableSecretStore);
   const services = {
     clock: { getNow: Date.now },
     cryptography,
