@@ -1,6 +1,6 @@
 import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
-import { json, partyColumns } from './columns';
+import { createJsonColumn, partyColumns } from './columns';
 
 import type { Language, TaxTreatment } from '@/domain/records/fields';
 import type { DocumentStyle, NumberStart, Profile } from '@/domain/records/profile';
@@ -23,8 +23,8 @@ export const profiles = sqliteTable('profiles', {
   taxYearStart: text().notNull(),
   paymentTermDays: integer().notNull(),
   numberPattern: text().notNull(),
-  numberStarts: json<NumberStart[]>().notNull(),
-  documentStyle: json<DocumentStyle>().notNull(),
+  numberStarts: createJsonColumn<NumberStart[]>().notNull(),
+  documentStyle: createJsonColumn<DocumentStyle>().notNull(),
 });
 
 export const clients = sqliteTable(

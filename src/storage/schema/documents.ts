@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
-import { json } from './columns';
+import { createJsonColumn } from './columns';
 
 import type { Document, Line, Snapshot } from '@/domain/records/document';
 import type { Dispatch, EstimateDecision } from '@/domain/records/document-annotations';
@@ -37,10 +37,10 @@ export const documents = sqliteTable(
     createdAt: integer().notNull(),
     clientReference: text().notNull(),
     notes: text().notNull(),
-    reminder: json<Document['reminder']>(),
-    unparsedInput: json<Document['unparsedInput']>(),
-    snapshot: json<Snapshot>(),
-    lines: json<Line[]>().notNull(),
+    reminder: createJsonColumn<Document['reminder']>(),
+    unparsedInput: createJsonColumn<Document['unparsedInput']>(),
+    snapshot: createJsonColumn<Snapshot>(),
+    lines: createJsonColumn<Line[]>().notNull(),
   },
   (table) => [
     index('documents_by_source').on(table.sourceDocumentId),

@@ -1,6 +1,6 @@
 import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
-import { json } from './columns';
+import { createJsonColumn } from './columns';
 
 import type { TaxPayment } from '@/domain/records/tax-payment';
 import type { TaxRates, TaxSettings } from '@/domain/records/tax-settings';
@@ -8,7 +8,7 @@ import type { TaxRates, TaxSettings } from '@/domain/records/tax-settings';
 export const taxSettings = sqliteTable('tax_settings', {
   id: text().primaryKey(),
   legalForm: text().$type<TaxSettings['legalForm']>().notNull(),
-  rates: json<TaxRates>().notNull(),
+  rates: createJsonColumn<TaxRates>().notNull(),
   hasEditedRates: integer({ mode: 'boolean' }).notNull(),
   openingProfitMinor: integer(),
   isSettled: integer({ mode: 'boolean' }).notNull(),
