@@ -10,6 +10,9 @@ import { findRecord } from '@/storage/records';
 
 import { ensureDocumentPdf } from '../repositories/document-pdf';
 
+/** Lets the screen's transition and its preview finish before printing competes with them. */
+const RENDER_DELAY_MS = 400;
+
 /** Renders the PDF of a finalised document that has none. It is visible only after a failure. */
 export function PdfRenderStatus({ documentId }: { documentId: string }): ReactNode {
   const runtime = useRuntime();
@@ -18,7 +21,10 @@ export function PdfRenderStatus({ documentId }: { documentId: string }): ReactNo
     findRecord(db, 'documentPdf', documentId),
   );
   const { mutate: renderPdf, error } = useMutation({
-    mutationFn: async () => void (await ensureDocumentPdf(runtime, documentId)),
+    async mutationFn() {
+      await new Promise((resolve) => setTimeout(resolve, RENDER_DELAY_MS));
+      await ensureDocumentPdf(runtime, documentId);
+    },
   });
   const isMissing = pdfRecord === null;
 
