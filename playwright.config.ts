@@ -1,3 +1,5 @@
+import { availableParallelism } from 'node:os';
+
 import { defineConfig } from '@playwright/test';
 
 import { getDevUrl } from './dev/ports';
@@ -11,7 +13,7 @@ const webServers = [
   {
     command: 'npx expo export --platform web && npx tsx ../test/e2e/support/serve-web-build.ts',
     cwd: 'dev',
-    env: { EXPO_OFFLINE: '1' },
+    env: { EXPO_OFFLINE: '1', METRO_WORKERS: String(availableParallelism()) },
     url: getDevUrl('app'),
     timeout: 1_200_000,
   },

@@ -10,6 +10,8 @@ export default defineConfig({
     setupFiles: ['test/support/setup.ts'],
     // The default leaves one core idle, which halves the speed of a 2-core machine.
     maxWorkers: '100%',
+    // Each test opens its own database and mocks no module, so files can share their imports.
+    isolate: false,
     testTimeout: 120_000,
     hookTimeout: 120_000,
   },
