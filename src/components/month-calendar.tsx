@@ -14,7 +14,6 @@ import { IconButton } from './icon-button';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
-
 const REFERENCE_SUNDAY = '2023-01-01';
 const LONG_DATE = { day: 'numeric', month: 'long', year: 'numeric' } as const;
 const CALENDAR_THEME = { calendarBackground: 'transparent', weekVerticalMargin: 1 };

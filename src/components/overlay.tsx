@@ -9,7 +9,6 @@ import { useColors } from '@/theme/use-colors';
 import { hideToast } from './toast';
 import { useAndroidBack } from './use-android-back';
 
-
 export const OVERLAY_ANIMATION_MS = 200;
 
 interface OverlayStack {
