@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 
-import { Button } from '@/components/button';
+import { AddButton } from '@/components/add-button';
 import { List } from '@/components/list';
 import { Screen } from '@/components/screen';
 import { SectionHeading } from '@/components/section';
@@ -26,16 +26,7 @@ export function CashbookScreen(): ReactNode {
     <Screen
       title="Cashbook"
       isScrollable={false}
-      actions={
-        <Button
-          isCompact
-          variant="secondary"
-          icon="add"
-          label="New"
-          aria-label="New cash entry"
-          onPress={openNewEntry}
-        />
-      }
+      actions={<AddButton label="New" aria-label="New cash entry" onPress={openNewEntry} />}
     >
       <List
         list={list}

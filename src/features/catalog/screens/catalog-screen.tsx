@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 
-import { Button } from '@/components/button';
+import { AddButton } from '@/components/add-button';
 import { Screen } from '@/components/screen';
 import { SearchField } from '@/components/search-field';
 
@@ -17,9 +17,7 @@ export function CatalogScreen(): ReactNode {
     <Screen
       title="Catalog"
       isScrollable={false}
-      actions={
-        <Button label="New item" icon="add" isCompact variant="secondary" onPress={openNewItem} />
-      }
+      actions={<AddButton label="New item" onPress={openNewItem} />}
       toolbar={<SearchField label="Search the catalog" onChangeText={setSearch} />}
     >
       <CatalogList

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 
-import { Button } from '@/components/button';
+import { AddButton } from '@/components/add-button';
 import { ChipGroup } from '@/components/chip';
 import { Screen } from '@/components/screen';
 import { SearchField } from '@/components/search-field';
@@ -27,15 +27,7 @@ export function ClientListScreen(): ReactNode {
     <Screen
       title="Clients"
       isScrollable={false}
-      actions={
-        <Button
-          label="New client"
-          icon="add"
-          isCompact
-          variant="secondary"
-          onPress={openNewClient}
-        />
-      }
+      actions={<AddButton label="New client" onPress={openNewClient} />}
       toolbar={
         <>
           <SearchField label="Search clients" onChangeText={setSearch} />

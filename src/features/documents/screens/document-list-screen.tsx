@@ -1,7 +1,7 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 
-import { Button } from '@/components/button';
+import { AddButton } from '@/components/add-button';
 import { ChipGroup } from '@/components/chip';
 import { Screen } from '@/components/screen';
 import { SearchField } from '@/components/search-field';
@@ -43,13 +43,7 @@ export function DocumentListScreen(): ReactNode {
       isScrollable={false}
       actions={
         tab.value !== 'reminder' && (
-          <Button
-            isCompact
-            variant="secondary"
-            icon="add"
-            label="New"
-            onPress={() => openNewDocumentEditor(tab.value)}
-          />
+          <AddButton label="New" onPress={() => openNewDocumentEditor(tab.value)} />
         )
       }
       toolbar={

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 
-import { Button } from '@/components/button';
+import { AddButton } from '@/components/add-button';
 import { IconButton } from '@/components/icon-button';
 import { List } from '@/components/list';
 import { Row } from '@/components/row';
@@ -73,10 +73,7 @@ export function ExpensesScreen(): ReactNode {
             color="accent"
             onPress={openScanner}
           />
-          <Button
-            isCompact
-            variant="secondary"
-            icon="add"
+          <AddButton
             label="New"
             aria-label="New expense"
             onPress={() => router.navigate('/edit-expense')}

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 
-import { Button } from '@/components/button';
+import { AddButton } from '@/components/add-button';
 import { List } from '@/components/list';
 import { QueryView } from '@/components/query-view';
 import { Row } from '@/components/row';
@@ -33,16 +33,7 @@ export function TaxPaymentsScreen(): ReactNode {
     <Screen
       title="Tax payments"
       isScrollable={false}
-      actions={
-        <Button
-          isCompact
-          variant="secondary"
-          icon="add"
-          label="New"
-          aria-label="New tax payment"
-          onPress={openNewPayment}
-        />
-      }
+      actions={<AddButton label="New" aria-label="New tax payment" onPress={openNewPayment} />}
       toolbar={
         <TaxYearStepper
           taxYear={taxYear}

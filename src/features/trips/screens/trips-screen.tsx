@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 
-import { Button } from '@/components/button';
+import { AddButton } from '@/components/add-button';
 import { List } from '@/components/list';
 import { QueryView } from '@/components/query-view';
 import { Row } from '@/components/row';
@@ -59,16 +59,7 @@ export function TripsScreen(): ReactNode {
     <Screen
       title="Trips"
       isScrollable={false}
-      actions={
-        <Button
-          isCompact
-          variant="secondary"
-          icon="add"
-          label="New"
-          aria-label="New trip"
-          onPress={openNewTrip}
-        />
-      }
+      actions={<AddButton label="New" aria-label="New trip" onPress={openNewTrip} />}
       toolbar={
         <PeriodStepper
           unit="year"
