@@ -1,5 +1,7 @@
 import { and, eq, exists, isNotNull, isNull, lt, not } from 'drizzle-orm';
 
+import { sumBy } from '@/domain/decimal';
+
 import { mediaFiles } from './tables';
 import { lockAccountRow } from '../account/accounts';
 import { accounts } from '../account/tables';
@@ -39,7 +41,7 @@ export async function deleteUnreferencedFiles(db: Database, now: Date): Promise<
         .delete(mediaFiles)
         .where(and(eq(mediaFiles.accountId, accountId), isExpired, not(isReferenced)))
         .returning({ byteLength: mediaFiles.byteLength });
-      const freedBytes = deletedFiles.reduce((sum, file) => sum + file.byteLength, 0);
+      const freedBytes = sumBy(deletedFiles, (file) => file.byteLength);
       await tx
         .update(accounts)
         .set({ storedBytes: account.storedBytes - freedBytes })

@@ -1,5 +1,6 @@
 import { and, eq } from 'drizzle-orm';
 
+import { sumBy } from '@/domain/decimal';
 import { countBatchRecords } from '@/protocol/batch';
 import { formatRecordKey, type PushedRecord } from '@/protocol/sync';
 import { findRecords } from '@/storage/records';
@@ -36,7 +37,7 @@ async function loadBatch(db: Database, states: SyncState[]): Promise<PushBatch> 
   const fittingEntries = entries.slice(0, countBatchRecords(entries));
   return {
     records: fittingEntries.map((entry) => entry.record),
-    byteLength: fittingEntries.reduce((sum, entry) => sum + entry.byteLength, 0),
+    byteLength: sumBy(fittingEntries, (entry) => entry.byteLength),
   };
 }
 
