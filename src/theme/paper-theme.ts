@@ -1,13 +1,20 @@
-import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import { configureFonts, DefaultTheme, type MD3Theme } from 'react-native-paper';
 
-import { darkColors, lightColors, type Colors } from './colors';
+import { darkColors, lightColors } from './colors';
 import { fontFamilies } from './typography';
+
+import type { ColorScheme } from './use-colors';
 
 const fonts = configureFonts({ config: { fontFamily: fontFamilies.regular, fontWeight: '400' } });
 
-function createPaperTheme(baseTheme: MD3Theme, colors: Colors, inverseColors: Colors): MD3Theme {
+function createPaperTheme(scheme: ColorScheme): MD3Theme {
+  const isDark = scheme === 'dark';
+  const colors = isDark ? darkColors : lightColors;
+  const inverseColors = isDark ? lightColors : darkColors;
   return {
-    ...baseTheme,
+    // Paper's Babel plugin has no mapping for MD3DarkTheme, and would import the whole library.
+    ...DefaultTheme,
+    dark: isDark,
     fonts,
     colors: {
       primary: colors.accent,
@@ -39,8 +46,8 @@ function createPaperTheme(baseTheme: MD3Theme, colors: Colors, inverseColors: Co
       inverseSurface: inverseColors.card,
       inverseOnSurface: inverseColors.text,
       inversePrimary: inverseColors.accent,
-      shadow: baseTheme.colors.shadow,
-      scrim: baseTheme.colors.scrim,
+      shadow: DefaultTheme.colors.shadow,
+      scrim: DefaultTheme.colors.scrim,
       backdrop: colors.backdrop,
       elevation: {
         level0: 'transparent',
@@ -55,6 +62,6 @@ function createPaperTheme(baseTheme: MD3Theme, colors: Colors, inverseColors: Co
 }
 
 export const paperThemes = {
-  light: createPaperTheme(MD3LightTheme, lightColors, darkColors),
-  dark: createPaperTheme(MD3DarkTheme, darkColors, lightColors),
+  light: createPaperTheme('light'),
+  dark: createPaperTheme('dark'),
 };
