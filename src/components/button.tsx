@@ -53,7 +53,7 @@ export function Button(props: ButtonProps): ReactNode {
   const { label, variant = 'primary', icon, isCompact, disabledReason } = props;
   const colors = useColors();
   const action = useAction(props.onPress);
-  const isBusy = props.isLoading || action.isPending;
+  const isBusy = props.isLoading || action.isBusy;
   const isDisabled = Boolean(props.isDisabled || disabledReason);
   const { background, foreground } = getButtonColors(variant, isDisabled);
 

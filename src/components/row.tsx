@@ -100,8 +100,8 @@ export function Row({
       {...accessibilityProps}
       disabled={isDisabled}
       onPress={action.run}
-      aria-busy={action.isPending}
-      style={[rowStyle, action.isPending && styles.pending]}
+      aria-busy={action.isBusy}
+      style={[rowStyle, action.isBusy && styles.busy]}
     >
       {content}
     </Touchable>
@@ -144,7 +144,7 @@ const styles = StyleSheet.create({
   },
   wrappingRow: { flexWrap: 'wrap', rowGap: 0 },
   wrappingTexts: { minWidth: '65%' },
-  pending: { opacity: 0.5 },
+  busy: { opacity: 0.5 },
   texts: { flex: 1 },
   titleLine: {
     flexDirection: 'row',
