@@ -1,43 +1,62 @@
-import { View, type ViewProps, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewProps, type ViewStyle } from 'react-native';
 
 import { spacing } from '@/theme/metrics';
 
 import type { ReactNode } from 'react';
 
 interface StackProps extends ViewProps {
-  gap?: keyof typeof spacing | 'none';
-  align?: ViewStyle['alignItems'];
-  justify?: ViewStyle['justifyContent'];
+  gap?: keyof typeof gapStyles;
+  align?: keyof typeof alignStyles;
+  justify?: keyof typeof justifyStyles;
   flex?: number;
 }
 
-export function VStack({
-  gap = 'md',
-  align,
-  justify,
-  flex,
-  style,
-  ...viewProps
-}: StackProps): ReactNode {
-  const layout = {
-    gap: gap === 'none' ? 0 : spacing[gap],
-    alignItems: align,
-    justifyContent: justify,
-    flex,
+function toViewProps(
+  { gap = 'md', align, justify, flex, style, ...viewProps }: StackProps,
+  baseStyle?: StyleProp<ViewStyle>,
+): ViewProps {
+  return {
+    ...viewProps,
+    style: [
+      baseStyle,
+      gapStyles[gap],
+      align && alignStyles[align],
+      justify && justifyStyles[justify],
+      flex !== undefined && { flex },
+      style,
+    ],
   };
-  return <View {...viewProps} style={[layout, style]} />;
 }
 
-export function HStack({
-  wraps,
-  style,
-  ...stackProps
-}: StackProps & { wraps?: boolean }): ReactNode {
-  return (
-    <VStack
-      align="center"
-      {...stackProps}
-      style={[{ flexDirection: 'row', flexWrap: wraps ? 'wrap' : 'nowrap' }, style]}
-    />
-  );
+export function VStack(stackProps: StackProps): ReactNode {
+  return <View {...toViewProps(stackProps)} />;
 }
+
+export function HStack({ wraps, ...stackProps }: StackProps & { wraps?: boolean }): ReactNode {
+  return <View {...toViewProps(stackProps, [styles.row, wraps && styles.wrapping])} />;
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  wrapping: { flexWrap: 'wrap' },
+});
+
+const gapStyles = StyleSheet.create({
+  none: { gap: 0 },
+  xs: { gap: spacing.xs },
+  sm: { gap: spacing.sm },
+  md: { gap: spacing.md },
+  lg: { gap: spacing.lg },
+  xl: { gap: spacing.xl },
+});
+
+const alignStyles = StyleSheet.create({
+  'flex-start': { alignItems: 'flex-start' },
+  center: { alignItems: 'center' },
+  stretch: { alignItems: 'stretch' },
+});
+
+const justifyStyles = StyleSheet.create({
+  center: { justifyContent: 'center' },
+  'space-between': { justifyContent: 'space-between' },
+});

@@ -56,21 +56,27 @@ export function List<Row>({
         const isFirst = !isInSameSection(item, rows[index - 1]);
         const isLast = !isInSameSection(item, rows[index + 1]);
         return (
-          <View style={{ paddingHorizontal: gutter }}>
+          <>
             {isFirst && sections && (
-              <View style={styles.sectionHeader}>{sections.renderHeader(item)}</View>
+              <View style={[styles.sectionHeader, { marginHorizontal: gutter }]}>
+                {sections.renderHeader(item)}
+              </View>
             )}
             <View
               style={[
                 styles.cell,
                 isFirst && styles.firstCell,
                 isLast && styles.lastCell,
-                { backgroundColor: colors.card, borderColor: colors.border },
+                {
+                  backgroundColor: colors.card,
+                  borderColor: colors.border,
+                  marginHorizontal: gutter,
+                },
               ]}
             >
               {renderRow(item)}
             </View>
-          </View>
+          </>
         );
       }}
       ListHeaderComponent={

@@ -1,10 +1,14 @@
-import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { use, type ReactNode } from 'react';
+import {
+  StyleSheet,
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+  type TextStyle,
+} from 'react-native';
 
+import { darkColors, lightColors, type ColorName, type Colors } from '@/theme/colors';
 import { textVariants, type TextVariant } from '@/theme/typography';
-import { useColors } from '@/theme/use-colors';
-
-import type { ColorName } from '@/theme/colors';
-import type { ReactNode } from 'react';
+import { ColorSchemeContext } from '@/theme/use-colors';
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -22,19 +26,35 @@ export function Text({
   style,
   ...textProps
 }: TextProps): ReactNode {
-  const colors = useColors();
+  const scheme = use(ColorSchemeContext);
   return (
     <NativeText
       maxFontSizeMultiplier={2}
       {...textProps}
       style={[
         variantStyles[variant],
-        { color: colors[color], textAlign: align },
-        isTabular && { fontVariant: ['tabular-nums'] },
+        colorStyles[scheme][color],
+        align && styles[align],
+        isTabular && styles.tabular,
         style,
       ]}
     />
   );
 }
 
+function createColorStyles(colors: Colors): Record<string, TextStyle> {
+  return StyleSheet.create(
+    Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),
+  );
+}
+
+const colorStyles = { light: createColorStyles(lightColors), dark: createColorStyles(darkColors) };
+
 const variantStyles = StyleSheet.create(textVariants);
+
+const styles = StyleSheet.create({
+  left: { textAlign: 'left' },
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
+  tabular: { fontVariant: ['tabular-nums'] },
+});
