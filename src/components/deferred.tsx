@@ -1,7 +1,12 @@
 import { useDeferredValue, type PropsWithChildren, type ReactNode } from 'react';
 
-/** Mounts `children` after the first frame. For content that starts below the screen's edge. */
+import { useHasElapsed } from './use-has-elapsed';
+
+/** Lets the visible content's queries and renders finish first. */
+const MOUNT_DELAY_MS = 120;
+
+/** Mounts `children` in a later, interruptible render. For content below the screen's edge. */
 export function Deferred({ children }: PropsWithChildren): ReactNode {
-  const isReady = useDeferredValue(true, false);
+  const isReady = useDeferredValue(useHasElapsed(MOUNT_DELAY_MS));
   return isReady && children;
 }

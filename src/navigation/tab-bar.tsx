@@ -40,10 +40,12 @@ export function TabBar({
   const selectedName = state.routes[state.index]?.name;
 
   function selectTab(name: string): void {
-    const target = state.routes.find((route) => route.name === name)?.key;
+    // Reading `state` here would render every tab again on each navigation.
+    const { routes, index } = navigation.getState();
+    const target = routes.find((route) => route.name === name)?.key;
     // The selected tab's stack handles this event by returning to its first screen.
     navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
-    if (name !== selectedName) navigation.navigate(name);
+    if (name !== routes[index]?.name) navigation.navigate(name);
   }
 
   return (
@@ -63,11 +65,12 @@ export function TabBar({
             <Fragment key={name}>
               {index === TABS.length / 2 && <View style={styles.addButtonGap} />}
               <TabButton
+                name={name}
                 label={label}
                 icon={name === selectedName ? icon : `${icon}-outline`}
                 isSelected={name === selectedName}
                 overdueCount={name === '(documents)' ? overdueCount : 0}
-                onPress={() => selectTab(name)}
+                onSelect={selectTab}
               />
             </Fragment>
           ))}

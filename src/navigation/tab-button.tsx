@@ -12,19 +12,21 @@ import type { ReactNode } from 'react';
 const MAX_BADGE_COUNT = 99;
 
 interface TabButtonProps {
+  name: string;
   label: string;
   icon: IconName;
   isSelected: boolean;
   overdueCount?: number;
-  onPress(): void;
+  onSelect(name: string): void;
 }
 
 export function TabButton({
+  name,
   label,
   icon,
   isSelected,
   overdueCount = 0,
-  onPress,
+  onSelect,
 }: TabButtonProps): ReactNode {
   const color = isSelected ? 'accent' : 'muted';
   return (
@@ -32,7 +34,7 @@ export function TabButton({
       role="tab"
       aria-selected={isSelected}
       aria-label={overdueCount > 0 ? `${label}, ${overdueCount} overdue` : label}
-      onPress={onPress}
+      onPress={() => onSelect(name)}
       style={styles.tab}
     >
       <Icon name={icon} size={24} color={color} />

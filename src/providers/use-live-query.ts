@@ -5,7 +5,7 @@ import {
   type QueryKey,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { createContext, use } from 'react';
+import { createContext, use, useState } from 'react';
 
 import { useRuntime } from './runtime-context';
 
@@ -61,13 +61,14 @@ export interface LiveList<Row> {
   refetch(): void;
 }
 
-/** The keyset-paged form of `useLiveQuery`. */
+/** The keyset-paged form of `useLiveQuery`. A preloaded screen gets its first page before focus. */
 export function useLiveList<Row>(
   queryKey: QueryKey,
   queryPage: (db: Database, cursor: Cursor) => Promise<Page<Row>>,
 ): LiveList<Row> {
   const { store } = useRuntime();
   const isActive = use(QueriesActiveContext);
+  const [hasLoaded, setHasLoaded] = useState(false);
   const { data, error, hasNextPage, fetchNextPage, refetch } = useInfiniteQuery({
     queryKey,
     queryFn: ({ pageParam, signal }) =>
@@ -75,8 +76,9 @@ export function useLiveList<Row>(
     initialPageParam: null as Cursor,
     getNextPageParam: (page) => page.nextCursor,
     placeholderData: keepPreviousData,
-    subscribed: isActive,
+    subscribed: isActive || !hasLoaded,
   });
+  if (!hasLoaded && data !== undefined) setHasLoaded(true);
   return {
     rows: data?.pages.flatMap((page) => page.rows),
     error,
