@@ -5,19 +5,22 @@ import { Divider } from 'react-native-paper';
 import { AmountRow } from '@/components/amount-row';
 import { Card } from '@/components/card';
 import { HStack } from '@/components/flex';
+import { QueryView } from '@/components/query-view';
 import { Section } from '@/components/section';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import { formatTaxYear } from '@/domain/tax/tax-years';
+import { listMonthTotals } from '@/features/taxes/repositories/reports';
 import { getExpensesHref, getRevenueHref } from '@/features/taxes/routes';
 import { useProfile } from '@/providers/profile-context';
+import { useToday } from '@/providers/today-provider';
 import { useFormatter } from '@/providers/use-formatter';
+import { useLiveQuery } from '@/providers/use-live-query';
 import { radius } from '@/theme/metrics';
 import { useColors } from '@/theme/use-colors';
 
 import { EXPENSES_COLOR, MonthlyChart, REVENUE_COLOR } from './monthly-chart';
 
-import type { MonthTotals } from '@/features/taxes/repositories/reports';
 import type { YearReserve } from '@/features/taxes/repositories/reserve';
 import type { ColorName } from '@/theme/colors';
 import type { ReactNode } from 'react';
@@ -52,15 +55,15 @@ function SeriesTotal({ label, amountMinor, color, href }: SeriesTotalProps): Rea
   );
 }
 
-export function YearCard({
-  year,
-  months,
-}: {
-  year: YearReserve;
-  months: MonthTotals[];
-}): ReactNode {
+export function YearCard({ year }: { year: YearReserve }): ReactNode {
   const { formatMoney } = useFormatter();
   const { taxYearStart } = useProfile();
+  const today = useToday();
+  const monthsQuery = useLiveQuery(
+    ['month-totals', today, taxYearStart],
+    (db) => listMonthTotals(db, today, taxYearStart),
+    { keepsPreviousData: true },
+  );
   const { revenueMinor, expensesMinor, profitMinor, tripsMinor, homeOfficeMinor } =
     year.profitAndLoss;
   const deductionsMinor = tripsMinor + homeOfficeMinor;
@@ -81,7 +84,7 @@ export function YearCard({
             href={getExpensesHref(year.range)}
           />
         </HStack>
-        <MonthlyChart months={months} />
+        <QueryView query={monthsQuery}>{(months) => <MonthlyChart months={months} />}</QueryView>
         <Divider />
         <AmountRow
           variant="total"

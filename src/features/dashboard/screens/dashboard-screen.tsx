@@ -4,6 +4,7 @@ import { Screen } from '@/components/screen';
 import { SyncNotices } from '@/features/account/components/sync-notices';
 import { OverdueInvoices } from '@/features/documents/components/overdue-invoices';
 import { ReceivablesCards } from '@/features/documents/components/receivables-cards';
+import { useReceivables } from '@/features/documents/hooks/use-receivables';
 import { ReserveCard } from '@/features/taxes/components/reserve-card';
 import { ReservePrompt } from '@/features/taxes/components/reserve-prompt';
 import { useProfile } from '@/providers/profile-context';
@@ -18,11 +19,13 @@ import { getDashboard } from '../repositories/dashboard';
 import type { ReactNode } from 'react';
 
 export function DashboardScreen(): ReactNode {
-  const { name, taxYearStart } = useProfile();
+  const { name } = useProfile();
   const today = useToday();
+  // Queries run in order, so the top cards do not arrive late and shift the rest.
+  const receivablesQuery = useReceivables();
   const query = useLiveQuery(
-    ['dashboard', today, taxYearStart],
-    (db) => getDashboard(db, today, taxYearStart),
+    ['dashboard', today],
+    (db) => getDashboard(db, today),
     // Without this, the date changing at midnight would unmount an open payment sheet.
     { keepsPreviousData: true },
   );
@@ -30,16 +33,16 @@ export function DashboardScreen(): ReactNode {
     <Screen title={name}>
       <SyncNotices />
       <QueryView query={query}>
-        {({ reserve, months, hasDocuments }) => (
+        {({ reserve, overdueInvoices, hasDocuments }) => (
           <>
             {!hasDocuments && <FirstInvoicePrompt />}
-            <ReceivablesCards />
+            <ReceivablesCards query={receivablesQuery} />
             <ReserveCard summary={reserve} />
             <ReservePrompt summary={reserve} />
             <QuickActions />
-            <OverdueInvoices />
+            <OverdueInvoices invoices={overdueInvoices} />
             <Deferred>
-              <YearCard year={reserve.currentYear} months={months} />
+              <YearCard year={reserve.currentYear} />
             </Deferred>
           </>
         )}

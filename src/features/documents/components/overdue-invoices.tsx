@@ -4,27 +4,16 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/button';
 import { Columns } from '@/components/columns';
 import { RowGroup } from '@/components/row';
-import { useToday } from '@/providers/today-provider';
-import { useLiveQuery } from '@/providers/use-live-query';
 import { spacing } from '@/theme/metrics';
 
 import { DocumentRow } from './document-row';
 import { PaymentSheet } from './payment-sheets';
 import { ReminderSheet } from './reminder-sheet';
-import { listMostOverdueInvoices } from '../repositories/document-list';
 
 import type { DocumentSummary } from '@/storage/schema/document-summaries';
 
-const ROW_COUNT = 3;
-
 /** The most overdue invoices with their two actions. It renders nothing when there are none. */
-export function OverdueInvoices(): ReactNode {
-  const today = useToday();
-  const { data: invoices = [] } = useLiveQuery(
-    ['most-overdue-invoices', today],
-    (db) => listMostOverdueInvoices(db, today, ROW_COUNT),
-    { keepsPreviousData: true },
-  );
+export function OverdueInvoices({ invoices }: { invoices: DocumentSummary[] }): ReactNode {
   const [invoiceToPay, setInvoiceToPay] = useState<DocumentSummary | null>(null);
   const [invoiceToRemind, setInvoiceToRemind] = useState<DocumentSummary | null>(null);
 

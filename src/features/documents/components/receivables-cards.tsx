@@ -8,9 +8,10 @@ import { formatCount } from '@/domain/plural';
 import { useFormatter } from '@/providers/use-formatter';
 import { spacing } from '@/theme/metrics';
 
-import { useReceivables } from '../hooks/use-receivables';
 import { openInvoiceList } from '../routes';
 
+import type { Receivables } from '../repositories/receivables';
+import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
 /** The width of a tabular digit in the `title` text variant. */
@@ -47,10 +48,10 @@ function ReceivablesCard({ status, invoiceCount, amountMinor }: ReceivablesCardP
   );
 }
 
-export function ReceivablesCards(): ReactNode {
+export function ReceivablesCards({ query }: { query: UseQueryResult<Receivables> }): ReactNode {
   const { formatMoney } = useFormatter();
   return (
-    <QueryView query={useReceivables()}>
+    <QueryView query={query}>
       {({ unpaidCount, unpaidMinor, overdueCount, overdueMinor }) => (
         <Columns minWidth={formatMoney(unpaidMinor).length * DIGIT_WIDTH + 2 * spacing.lg}>
           <ReceivablesCard status="unpaid" invoiceCount={unpaidCount} amountMinor={unpaidMinor} />
