@@ -1,7 +1,5 @@
-import { useState, type ReactNode } from 'react';
-import { View, type LayoutRectangle } from 'react-native';
-
 import type { HtmlViewProps } from '@/services/services';
+import type { ReactNode } from 'react';
 
 export function HtmlView({
   html,
@@ -9,14 +7,11 @@ export function HtmlView({
   isInteractive,
   accessibilityLabel,
 }: HtmlViewProps): ReactNode {
-  const [layout, setLayout] = useState<LayoutRectangle>();
-  const scale = (layout?.width ?? 0) / contentWidth;
+  // The ratio of two lengths. Not every browser can divide them in calc().
+  const scale = `tan(atan2(100cqw, ${contentWidth}px))`;
   return (
-    <View
-      style={{ flex: 1, overflow: 'hidden' }}
-      onLayout={({ nativeEvent }) => setLayout(nativeEvent.layout)}
-    >
-      {layout && scale > 0 && (
+    <div style={{ flex: 1, position: 'relative' }}>
+      <div style={{ position: 'absolute', inset: 0, overflow: 'hidden', containerType: 'size' }}>
         <iframe
           title={accessibilityLabel}
           srcDoc={html}
@@ -26,14 +21,14 @@ export function HtmlView({
           style={{
             position: 'absolute',
             width: contentWidth,
-            height: layout.height / scale,
+            height: `calc(100cqh / ${scale})`,
             border: 0,
             transform: `scale(${scale})`,
             transformOrigin: 'top left',
             pointerEvents: isInteractive ? 'auto' : 'none',
           }}
         />
-      )}
-    </View>
+      </div>
+    </div>
   );
 }
