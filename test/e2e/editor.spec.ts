@@ -12,6 +12,12 @@ async function expectDraftToReopen({ app, page }) {
   await expect(page.getByRole('textbox', { name: 'Unit price' })).toHaveValue('about 40');
 }
 
+async function waitForAutosave(app) {
+  await expect
+    .poll(async () => String(await app.executeSql('select unparsed_input from documents')))
+    .toContain('about 40');
+}
+
 test('closing the editor loses nothing', async ({ app, page }) => {
   await app.open();
   await openNewInvoice(page);
@@ -25,9 +31,23 @@ test('closing the editor loses nothing', async ({ app, page }) => {
 test('a draft survives the app being killed', async ({ app, page }) => {
   await app.open({ path: '/edit-document' });
   await typeLine(page, UNFINISHED_LINE);
-  await expect
-    .poll(async () => String(await app.executeSql('select unparsed_input from documents')))
-    .toContain('about 40');
+  await waitForAutosave(app);
+
+  await expectDraftToReopen({ app, page });
+});
+
+test('Save stores a draft that a sync has deleted since the autosave', async ({ app, page }) => {
+  await app.open({ path: '/edit-document' });
+  await typeLine(page, UNFINISHED_LINE);
+  await waitForAutosave(app);
+  const [[draftId]] = await app.executeSql('select id from documents');
+  await page.evaluate(
+    (id) => window.billwren.getRuntime().store.write((tx) => tx.deleteRecord('document', id)),
+    draftId,
+  );
+
+  await getButton(page, 'Save').click();
+  await expect(getButton(page, 'Type a line')).toBeHidden();
 
   await expectDraftToReopen({ app, page });
 });

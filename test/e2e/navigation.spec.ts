@@ -15,6 +15,20 @@ test('each tab starts at its own screen', async ({ app, page }) => {
   }
 });
 
+test('the preloaded Documents tab shows an invoice that was added meanwhile', async ({
+  app,
+  page,
+}) => {
+  const invoice = buildFinalisedDocument();
+  await app.open();
+  await expect(page.getByText('No invoices yet')).toBeAttached();
+  await app.saveRecords({ document: [invoice] });
+
+  await page.getByRole('tab', { name: 'Documents' }).click();
+
+  await expect(page.getByRole('button', { name: invoice.number })).toBeVisible();
+});
+
 test('a document opens in the current tab', async ({ app, page }) => {
   const client = buildClient();
   const invoice = buildFinalisedDocument({ clientId: client.id });

@@ -1,5 +1,6 @@
 import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 
+import { getPagePreviewOptions } from '@/features/pdf/hooks/use-page-preview';
 import { useRuntime } from '@/providers/runtime-context';
 import { useLiveQuery } from '@/providers/use-live-query';
 
@@ -16,11 +17,14 @@ export function useDocumentDetail(documentId: string): UseQueryResult<DocumentDe
  * state. The function never rejects: the screen repeats a failed query and shows its error.
  */
 export function usePrefetchDocumentDetail(): (documentId: string) => Promise<void> {
-  const { store } = useRuntime();
+  const runtime = useRuntime();
   const queryClient = useQueryClient();
-  return (documentId) =>
-    queryClient.prefetchQuery({
+  return (documentId) => {
+    // Not awaited, because the page can wait for its logo to download.
+    void queryClient.prefetchQuery(getPagePreviewOptions(runtime, documentId));
+    return queryClient.prefetchQuery({
       queryKey: [QUERY_NAME, documentId],
-      queryFn: () => store.read((db) => findDocumentDetail(db, documentId)),
+      queryFn: () => runtime.store.read((db) => findDocumentDetail(db, documentId)),
     });
+  };
 }

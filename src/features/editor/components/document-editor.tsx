@@ -29,6 +29,7 @@ import { useFinalisationCheck } from '../hooks/use-finalisation-check';
 
 import type { EditorData } from '../repositories/editor-data';
 import type { Client } from '@/domain/records/client';
+import type { Document } from '@/domain/records/document';
 
 const UNSAVED_CONFIRMATION = {
   title: 'Your latest changes could not be saved',
@@ -63,17 +64,16 @@ export function DocumentEditor({ data }: { data: EditorData }): ReactNode {
     async () => (await autosave.saveChanges()) || confirm(UNSAVED_CONFIRMATION),
   );
 
-  // The detail screen resolves a finalised draft's id to the document issued from it.
-  async function openDocument(): Promise<void> {
+  async function openDocument({ id }: Document): Promise<void> {
     autosave.stopSaving();
-    await prefetchDetail(draft.id);
+    await prefetchDetail(id);
     allowRemoval();
-    openFromModal(`/documents/${draft.id}`);
+    openFromModal(`/documents/${id}`);
   }
 
   async function saveAndOpenDraft(): Promise<void> {
     await autosave.saveNow();
-    await openDocument();
+    await openDocument(draft);
   }
 
   async function openPreview(): Promise<void> {

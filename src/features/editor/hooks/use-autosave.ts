@@ -11,7 +11,7 @@ const AUTOSAVE_DELAY_MS = 300;
 export interface Autosave {
   /** Why the latest save failed, or null. */
   error: unknown;
-  /** Saves `input` even if it is unchanged. Rejects on failure. */
+  /** Resolves once `input` is the stored draft, even if it is unchanged. Rejects on failure. */
   saveNow(): Promise<void>;
   /** Saves `input` if it has changed, and resolves to false if that fails. */
   saveChanges(): Promise<boolean>;
@@ -26,9 +26,12 @@ export function useAutosave(input: DraftInput): Autosave {
   // `input` is a new object on every render, so changes are detected by its content.
   const inputJson = JSON.stringify(input);
   const savedJsonRef = useRef<string | null>(inputJson);
+  // False before the first save, and after another write, such as a sync, to any document.
+  const isLatestWriterRef = useRef(false);
   const isStoppedRef = useRef(false);
 
   async function saveNow(): Promise<void> {
+    if (isLatestWriterRef.current && inputJson === savedJsonRef.current) return;
     // Until this write settles, any input counts as changed.
     savedJsonRef.current = null;
     await store
@@ -38,6 +41,7 @@ export function useAutosave(input: DraftInput): Autosave {
         throw saveError;
       });
     savedJsonRef.current = inputJson;
+    isLatestWriterRef.current = true;
     setError(null);
   }
 
@@ -63,6 +67,14 @@ export function useAutosave(input: DraftInput): Autosave {
       saveLatestChanges();
     };
   }, []);
+
+  useEffect(
+    () =>
+      store.subscribe(({ changedEntities }) => {
+        if (changedEntities.has('document')) isLatestWriterRef.current = false;
+      }),
+    [store],
+  );
 
   return {
     error,
