@@ -14,6 +14,8 @@ import { createTestClock, openSqlite } from '../../support/store';
 // These two need Metro: one for require.context, the other for its WOFF2 assets.
 jest.mock('@/start', () => ({ startApp: jest.fn() }));
 jest.mock('@/services/device/print-fonts', () => ({ printFonts: { loadFont: async () => '' } }));
+// Deferred content mounts at once, so that `renderApp` resolves with the whole screen.
+jest.mock('@/components/use-has-elapsed', () => ({ useHasElapsed: () => true }));
 configure({ asyncUtilTimeout: 20_000 });
 
 const IDLE_INTERVAL_MS = 10;
