@@ -12,6 +12,8 @@ test.each([
   ['no seller address', { seller: NO_ADDRESS }, ['seller_address']],
   ['no client address', { client: NO_ADDRESS }, ['client_address']],
   ['no IBAN', { seller: { iban: '' } }, ['payment_details']],
+  ['no BIC for a US client', { seller: { bic: '' }, client: buildPartyIn('US') }, ['bic']],
+  ['no BIC for an EU client', { seller: { bic: '' }, client: buildPartyIn('FR') }, []],
   ['free payment details', { seller: { iban: '', paymentDetails: 'Cash' } }, []],
   [
     'a tax ID that is not printed',
@@ -25,10 +27,18 @@ test.each([
   ],
   [
     'an exempt British seller without a tax number',
-    { seller: { ...buildPartyIn('GB'), ...NO_TAX_NUMBER }, snapshot: { isSellerExempt: true } },
+    {
+      seller: { ...buildPartyIn('GB'), ...NO_TAX_NUMBER },
+      client: buildPartyIn('GB'),
+      snapshot: { isSellerExempt: true },
+    },
     [],
   ],
-  ['a US seller without a tax number', { seller: { ...buildPartyIn('US'), ...NO_TAX_NUMBER } }, []],
+  [
+    'a US seller without a tax number',
+    { seller: { ...buildPartyIn('US'), ...NO_TAX_NUMBER }, client: buildPartyIn('US') },
+    [],
+  ],
   ['an estimate', { type: 'estimate', seller: NO_ADDRESS }, []],
 ])('missing details: %s', (_name, fields, expected) => {
   expect(listMissingDetails(buildPrintedDocument(fields))).toEqual(expected);

@@ -29,7 +29,13 @@ function findConvertedRefusal({ status }: DocumentState): string | null {
 
 const ACTION_RULES = {
   send: { types: ['invoice', 'estimate', 'delivery_note', 'reminder', 'cancellation'] },
-  record_payment: { types: ['invoice'], findRefusal: findNothingOpenRefusal },
+  record_payment: {
+    types: ['invoice'],
+    findRefusal: (state) =>
+      state.status === 'written_off'
+        ? 'To record a late payment, first tap the write-off under Payments and void it.'
+        : findNothingOpenRefusal(state),
+  },
   write_off: { types: ['invoice'], findRefusal: findNothingOpenRefusal },
   refund: {
     types: ['invoice'],

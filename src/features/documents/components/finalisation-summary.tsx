@@ -5,6 +5,7 @@ import { getTaxLabel } from '@/domain/countries';
 import { convertToHomeCurrency } from '@/domain/currency';
 import { hasPrices } from '@/domain/documents/finalisation';
 import { TAX_TREATMENT_LABELS } from '@/domain/documents/tax-treatment';
+import { formatDateRange } from '@/domain/periods';
 import { formatExchangeRateField } from '@/domain/validation/number-fields';
 import { useFormatter } from '@/providers/use-formatter';
 
@@ -13,11 +14,21 @@ import type { ReactNode } from 'react';
 
 /** The facts to check before a document is locked. */
 export function FinalisationSummary({ document }: { document: FinalisedDocument }): ReactNode {
-  const { type, currency, exchangeRate, dueDate, taxTreatment, snapshot } = document;
+  const {
+    type,
+    currency,
+    exchangeRate,
+    dueDate,
+    supplyDate,
+    supplyEndDate,
+    taxTreatment,
+    snapshot,
+  } = document;
   const { homeCurrency } = snapshot;
   const taxName = getTaxLabel(snapshot.seller.address.country, 'middle');
   const fieldFormat = useFieldFormat();
-  const { formatDate, formatMoney } = useFormatter();
+  const formatter = useFormatter();
+  const { formatDate, formatMoney } = formatter;
   const taxHint =
     taxTreatment === 'standard'
       ? `Includes ${formatMoney(document.vatMinor, currency)} ${taxName}`
@@ -28,6 +39,15 @@ export function FinalisationSummary({ document }: { document: FinalisedDocument 
       <AmountRow label="Number" value={document.number} />
       <AmountRow label="Client" value={snapshot.client.name} />
       <AmountRow label="Issue date" value={formatDate(document.issueDate)} />
+      {type === 'invoice' && supplyDate !== null && (
+        <AmountRow
+          label="Supply date"
+          value={formatDateRange(
+            { startDate: supplyDate, endDate: supplyEndDate ?? supplyDate },
+            formatter,
+          )}
+        />
+      )}
       {dueDate !== null && (
         <AmountRow
           label={type === 'estimate' ? 'Valid until' : 'Due date'}

@@ -25,6 +25,7 @@ export function MissingDetails({ document, onLeave }: MissingDetailsProps): Reac
       href: `/edit-client?clientId=${document.clientId}`,
     },
     payment_details: { title: 'How to pay you', href: '/settings/bank' },
+    bic: { title: 'Your BIC, for a transfer from abroad', href: '/settings/bank' },
   };
 
   function openForm(href: Href): void {
