@@ -60,7 +60,18 @@ export function findSettingsRecords(db: Database, accountId: string): Promise<Re
 }
 
 export async function hasRecordedMoney(db: Database, accountId: string): Promise<boolean> {
-  const isMoney = or(records.isFinalised, inArray(records.entity, MONEY_ENTITIES));
+  const hasOpeningAmount = and(
+    eq(records.entity, 'taxSettings'),
+    or(
+      sql`${records.data} ->> 'openingProfitMinor' <> '0'`,
+      sql`${records.data} ->> 'openingVatMinor' <> '0'`,
+    ),
+  );
+  const isMoney = or(
+    records.isFinalised,
+    inArray(records.entity, MONEY_ENTITIES),
+    hasOpeningAmount,
+  );
   const rows = await db
     .select({ version: records.version })
     .from(records)

@@ -1,3 +1,3 @@
 /** Increment it with any change to a record schema that an older app would misread or strip. */
-export const PROTOCOL_VERSION = 1;
+export const PROTOCOL_VERSION = 2;
 export const PROTOCOL_HEADER = 'billwren-protocol';

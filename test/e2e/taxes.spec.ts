@@ -141,6 +141,41 @@ test('opening profit entered at the prompt raises the reserve', async ({ app, pa
   await expect(getButtonContaining(page, 'Income tax €14,296.00')).toBeVisible();
 });
 
+test('VAT owed at the switch raises the reserve', async ({ app, page }) => {
+  await app.open({ today: '2026-09-30', records: buildRecords('2026-09-15') });
+
+  await getButton(page, 'Enter opening profit').click();
+  await fillFields(page, { 'Profit before Billwren': '0', 'VAT owed when you switched': '1480' });
+  await getButton(page, 'Save').click();
+
+  await expect(getButtonContaining(page, 'Set aside by today €1,632.00')).toBeVisible();
+});
+
+test('a report that begins before the switch says so, also in its PDF', async ({ app, page }) => {
+  const notice = 'These records begin on Sep 15, 2026.';
+  await app.open({
+    path: '/taxes/profit-and-loss',
+    today: '2026-09-30',
+    records: buildRecords('2026-09-15'),
+  });
+  await expect(page.getByText(notice)).toBeVisible();
+
+  const { bytes } = await app.captureSharedFile(() => getButton(page, 'Share as PDF').click());
+
+  expect(await readPdfText(bytes)).toContain(notice);
+});
+
+test('a tax payment that is dated last year is for last year', async ({ app, page }) => {
+  await app.open({ path: '/taxes/payments' });
+  await getButton(page, 'New tax payment').click();
+
+  await getButton(page, /^Date:/).click();
+  await getButton(page, 'Previous month').click();
+  await page.getByRole('checkbox', { name: 'December 10, 2026' }).click();
+
+  await expect(getButton(page, 'For tax year: 2026')).toBeVisible();
+});
+
 test('the profit and loss is shared as a PDF', async ({ app, page }) => {
   await app.open({
     path: '/taxes/profit-and-loss',

@@ -1,3 +1,4 @@
+import { hasOpeningAmount } from '@/domain/tax/opening-amounts';
 import { countBatchRecords } from '@/protocol/batch';
 import { formatRecordKey, MONEY_ENTITIES, remoteRecordSchema } from '@/protocol/sync';
 
@@ -7,7 +8,11 @@ import { isProfileProtected } from '../../server/sync/profile-rule';
 import { validateRecords } from '../../server/sync/validate-records';
 
 const toRemoteRecord = (row) => remoteRecordSchema.parse(row);
-const isMoney = (row) => row.data && (row.isFinalised || MONEY_ENTITIES.includes(row.entity));
+const isMoney = (row) =>
+  row.data &&
+  (row.isFinalised ||
+    MONEY_ENTITIES.includes(row.entity) ||
+    (row.entity === 'taxSettings' && hasOpeningAmount(row.data)));
 
 /** One account's data in memory, merged by the server's own pure rules. */
 export function createMemoryAccount(id, epoch) {

@@ -12,6 +12,7 @@ import { cancelInvoice } from '@/features/documents/repositories/cancellation';
 import { convertEstimate } from '@/features/documents/repositories/derived-drafts';
 import { finaliseDraft } from '@/features/documents/repositories/finalisation';
 import { recordPayment, voidPayment } from '@/features/documents/repositories/payments';
+import { updateTaxSettings } from '@/features/taxes/repositories/tax-settings';
 import { countRecordsAwaitingPush, retryRejectedUploads } from '@/services/sync/sync-queries';
 import { payments } from '@/storage/schema/documents';
 
@@ -136,6 +137,8 @@ describe('a client deleted on one phone and invoiced on another', () => {
 });
 
 describe('a change of the home currency', () => {
+  const OPENING_FIELDS = ['openingProfitMinor', 'openingVatMinor'];
+
   beforeEach(() => first.saveRecord('profile', buildProfile({ currency: 'USD' })));
 
   test('reaches a phone without recorded money', async () => {
@@ -152,6 +155,23 @@ describe('a change of the home currency', () => {
   test('stops a phone that has unsynced money in the old currency', async () => {
     await second.saveRecord('expense', buildExpense());
     await expect(syncPhones(first, second)).rejects.toMatchObject({ code: 'currency_mismatch' });
+  });
+
+  test.each(OPENING_FIELDS)('is undone when another phone has synced %s', async (field) => {
+    await second.runCommand(updateTaxSettings, 2027, { [field]: 2_000_000 });
+    await syncPhones(second, first);
+    expect((await first.findRecord('profile', 'profile')).currency).toBe('EUR');
+  });
+
+  test.each(OPENING_FIELDS)('stops a phone that has not synced its %s', async (field) => {
+    await second.runCommand(updateTaxSettings, 2027, { [field]: 2_000_000 });
+    await expect(syncPhones(first, second)).rejects.toMatchObject({ code: 'currency_mismatch' });
+  });
+
+  test('is not prevented by an opening profit of zero', async () => {
+    await second.runCommand(updateTaxSettings, 2027, { openingProfitMinor: 0 });
+    await syncPhones(second, first, second);
+    expect((await second.findRecord('profile', 'profile')).currency).toBe('USD');
   });
 });
 

@@ -134,7 +134,7 @@ describe('tax on profit', () => {
         dayIndexArbitrary,
         (rates, legalForm, profitMinor, dayIndex) => {
           const reserve = calculateReserve({
-            settings: { rates, legalForm, openingProfitMinor: null },
+            settings: { rates, legalForm, openingProfitMinor: null, openingVatMinor: 0 },
             yearRange: createYearRange(2026),
             today: addDaysToDate('2026-01-01', dayIndex),
             recordedProfitMinor: profitMinor,

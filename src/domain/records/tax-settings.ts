@@ -94,6 +94,8 @@ export const taxSettingsSchema = z.object({
   hasEditedRates: z.boolean(),
   /** Profit made in this tax year before the first record. Null until the user enters it. */
   openingProfitMinor: z.int().nullable(),
+  /** VAT from before the first record that was still unpaid then. Protocol 1 records lack it. */
+  openingVatMinor: z.int().default(0),
   /** When true, nothing of this year's tax stays on the reserve card once the year has ended. */
   isSettled: z.boolean(),
 });

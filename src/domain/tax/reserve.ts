@@ -13,7 +13,7 @@ export interface ReserveInput {
   today: IsoDate;
   /** The profit of the year's records up to `today`, without the opening profit. */
   recordedProfitMinor: number;
-  /** Output VAT less input VAT up to `today`. It can be negative. */
+  /** Output VAT less input VAT up to `today`, without the opening VAT. It can be negative. */
   vatPayableMinor: number;
   taxPayments: readonly Pick<TaxPayment, 'kind' | 'amountMinor'>[];
 }
@@ -59,11 +59,12 @@ function createLiability(
 }
 
 export function calculateReserve(input: ReserveInput): Reserve {
-  const { settings, yearRange, today, vatPayableMinor } = input;
+  const { settings, yearRange, today } = input;
   const yearDays = countDaysBetween(yearRange.startDate, yearRange.endDate) + 1;
   const dayOfYear = countDaysBetween(yearRange.startDate, today) + 1;
   const elapsedDays = Math.min(Math.max(dayOfYear, 1), yearDays);
   const profitMinor = input.recordedProfitMinor + (settings.openingProfitMinor ?? 0);
+  const vatMinor = input.vatPayableMinor + settings.openingVatMinor;
   const projectedProfitMinor = prorateAmount(profitMinor, yearDays, elapsedDays);
 
   const isCorporation = settings.legalForm === 'corporation';
@@ -82,7 +83,7 @@ export function calculateReserve(input: ReserveInput): Reserve {
     income: createLiability(accrueByDay(incomeTax?.totalMinor ?? 0), getPayments('income')),
     corporate: createLiability(accrueByDay(corporateTaxMinor), getPayments('corporate')),
     sales: createLiability(
-      { yearMinor: Math.max(vatPayableMinor, 0), accruedMinor: vatPayableMinor },
+      { yearMinor: Math.max(vatMinor, 0), accruedMinor: vatMinor },
       getPayments('sales'),
     ),
   };

@@ -39,7 +39,7 @@ function defineGermanBoxes(account: Profile['vatBasis']): BoxDefinition[] {
     },
     {
       number: 21,
-      label: 'EU reverse-charge services, as invoiced',
+      label: 'EU reverse-charge services by invoice date, paid or not',
       // This box must match the EC sales list, which ignores the VAT basis (UStAE 18a.3).
       selection: { ...selectSales(['reverse_charge']), account: 'invoiced' },
     },

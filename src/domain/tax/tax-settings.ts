@@ -60,6 +60,7 @@ export function createTaxSettings(options: NewTaxSettings): TaxSettings {
     rates: preset ? getPresetRates(preset, options.year) : createFlatRates(options),
     hasEditedRates: false,
     openingProfitMinor: null,
+    openingVatMinor: 0,
     isSettled: false,
   };
 }

@@ -1,5 +1,6 @@
 import { getCountry, getTaxLabel } from '@/domain/countries';
 
+import type { IsoDate } from '@/domain/dates';
 import type { Formatter } from '@/domain/formatter';
 import type { Profile } from '@/domain/records/profile';
 import type { TaxKind } from '@/domain/records/tax-payment';
@@ -58,4 +59,8 @@ export function getVatLabels(
   return getCountry(country).isPurchaseTaxReclaimable
     ? { output: 'Output VAT', input: 'Input VAT', payable }
     : { output: 'Tax on sales', input: inputVatMinor === 0 ? null : 'Tax reclaimed', payable };
+}
+
+export function describeSwitchDate(switchDate: IsoDate, { formatDate }: Formatter): string {
+  return `These records begin on ${formatDate(switchDate)}. Earlier sales and expenses are not included.`;
 }

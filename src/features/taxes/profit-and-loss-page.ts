@@ -3,7 +3,7 @@ import { getTaxLabel } from '@/domain/countries';
 import { formatDateRange } from '@/domain/periods';
 import { html, renderUserText, type Html } from '@/features/pdf/page/html';
 
-import { CATEGORY_LABELS, getProfitLabel } from './labels';
+import { CATEGORY_LABELS, describeSwitchDate, getProfitLabel } from './labels';
 
 import type { DateRange, IsoDate } from '@/domain/dates';
 import type { Formatter } from '@/domain/formatter';
@@ -30,6 +30,8 @@ export interface ProfitAndLossReport {
   /** The period's name, for the title and the file name. */
   periodName: string;
   profitAndLoss: ProfitAndLoss;
+  /** The result of `findSwitchDate`. */
+  switchDate: IsoDate | null;
   today: IsoDate;
 }
 
@@ -81,7 +83,7 @@ export function buildProfitAndLossPage(
   report: ProfitAndLossReport,
   formatter: Formatter,
 ): PageContent {
-  const { profile, range, periodName, profitAndLoss, today } = report;
+  const { profile, range, periodName, profitAndLoss, switchDate, today } = report;
   const body = html`<header>
       <div>
         <h1>Profit and loss</h1>
@@ -90,6 +92,7 @@ export function buildProfitAndLossPage(
       ${renderBusiness(profile)}
     </header>
     ${renderStatement(profitAndLoss, formatter)}
+    ${switchDate !== null && html`<p><strong>${describeSwitchDate(switchDate, formatter)}</strong></p>`}
     <p class="muted">
       Prepared on ${formatter.formatDate(today)}, in ${profile.currency} and before tax on profit.
       Revenue counts on the day it was paid. Amounts exclude

@@ -6,6 +6,7 @@ import { MONEY_ENTITIES } from '@/protocol/sync';
 import { defineLocalValue } from '@/storage/local-values';
 import { documents } from '@/storage/schema/documents';
 import { syncStates } from '@/storage/schema/local';
+import { HAS_OPENING_AMOUNT, taxSettings } from '@/storage/schema/taxes';
 import { isAnyOf } from '@/storage/sql-helpers';
 
 import { requeueFiles } from '../files/file-queries';
@@ -51,11 +52,16 @@ export function listRejectedRecords(db: Database): Promise<SyncState[]> {
 
 /** Whether an amount that depends on the home currency has not reached the server yet. */
 export async function hasUnsyncedMoney(db: Database): Promise<boolean> {
-  const isMoney = or(inArray(syncStates.entity, MONEY_ENTITIES), isNotNull(documents.finalisedAt));
+  const isMoney = or(
+    inArray(syncStates.entity, MONEY_ENTITIES),
+    isNotNull(documents.finalisedAt),
+    HAS_OPENING_AMOUNT,
+  );
   const rows = await db
     .select({ recordId: syncStates.recordId })
     .from(syncStates)
     .leftJoin(documents, eq(documents.id, syncStates.recordId))
+    .leftJoin(taxSettings, eq(taxSettings.id, syncStates.recordId))
     .where(and(isDirty, eq(syncStates.deleted, false), isMoney))
     .limit(1);
   return rows.length > 0;

@@ -1,3 +1,4 @@
+import { ne, or } from 'drizzle-orm';
 import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import { createJsonColumn } from './columns';
@@ -11,8 +12,14 @@ export const taxSettings = sqliteTable('tax_settings', {
   rates: createJsonColumn<TaxRates>().notNull(),
   hasEditedRates: integer({ mode: 'boolean' }).notNull(),
   openingProfitMinor: integer(),
+  openingVatMinor: integer().notNull().default(0),
   isSettled: integer({ mode: 'boolean' }).notNull(),
 });
+
+export const HAS_OPENING_AMOUNT = or(
+  ne(taxSettings.openingProfitMinor, 0),
+  ne(taxSettings.openingVatMinor, 0),
+);
 
 export const taxPayments = sqliteTable('tax_payments', {
   id: text().primaryKey(),

@@ -1,4 +1,5 @@
 import { useState, type ReactNode } from 'react';
+import { useFormState, useWatch } from 'react-hook-form';
 
 import { Banner } from '@/components/banner';
 import { Columns } from '@/components/columns';
@@ -13,6 +14,7 @@ import { showToast } from '@/components/toast';
 import { describeError } from '@/domain/errors';
 import { canReclaimVat } from '@/domain/expenses';
 import { expenseCategorySchema, type Expense } from '@/domain/records/expense';
+import { FiledPeriodNotice } from '@/features/taxes/components/filed-period-notice';
 import { CATEGORY_LABELS } from '@/features/taxes/labels';
 import { useProfile } from '@/providers/profile-context';
 import { useRuntime } from '@/providers/runtime-context';
@@ -73,6 +75,9 @@ export function ExpenseForm({
       : getNewExpenseValues(profile, { date: today, method: initialMethod }),
   );
   const { control } = form;
+  const { isDirty } = useFormState({ control });
+  const date = useWatch({ control, name: 'date' });
+  const isVatReclaimable = canReclaimVat(profile, expense);
 
   async function submitExpense(fields: ExpenseFormOutput): Promise<boolean> {
     setReceiptError(null);
@@ -130,7 +135,8 @@ export function ExpenseForm({
           options={CATEGORY_OPTIONS}
         />
       </Columns>
-      <ExpenseAmountFields form={form} isVatReclaimable={canReclaimVat(profile, expense)} />
+      {isDirty && <FiledPeriodNotice date={date} affectsVat={isVatReclaimable} />}
+      <ExpenseAmountFields form={form} isVatReclaimable={isVatReclaimable} />
       <SegmentedField
         control={control}
         name="method"

@@ -1,11 +1,11 @@
-import { isNotNull, ne } from 'drizzle-orm';
+import { isNotNull } from 'drizzle-orm';
 
 import { RuleError } from '@/domain/errors';
 import { hasFinalisedDocuments } from '@/features/documents/repositories/document-list';
 import { getProfile, getRecord } from '@/storage/records';
 import { cashEntries, expenses } from '@/storage/schema/books';
 import { documents, payments } from '@/storage/schema/documents';
-import { taxPayments, taxSettings } from '@/storage/schema/taxes';
+import { HAS_OPENING_AMOUNT, taxPayments, taxSettings } from '@/storage/schema/taxes';
 
 import type { Database } from '@/storage/database';
 import type { Transaction } from '@/storage/transaction';
@@ -19,7 +19,7 @@ export async function hasRecordedMoney(db: Database): Promise<boolean> {
   for (const table of [payments, expenses, cashEntries, taxPayments]) {
     if (await db.select({ id: table.id }).from(table).limit(1).get()) return true;
   }
-  return (await db.$count(taxSettings, ne(taxSettings.openingProfitMinor, 0))) > 0;
+  return (await db.$count(taxSettings, HAS_OPENING_AMOUNT)) > 0;
 }
 
 /** The stored rates convert to the previous home currency. No document is finalised yet. */

@@ -23,8 +23,11 @@ interface StepProps {
   year: YearReserve;
 }
 
-function ProfitStep({ year }: StepProps): ReactNode {
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
+interface OpeningStepProps extends StepProps {
+  onEditOpening(): void;
+}
+
+function ProfitStep({ year, onEditOpening }: OpeningStepProps): ReactNode {
   return (
     <FigureGroup title="Step 1 · What you earned">
       <ProfitRows range={year.range} profitAndLoss={year.profitAndLoss} />
@@ -32,14 +35,13 @@ function ProfitStep({ year }: StepProps): ReactNode {
         label="Opening profit"
         hint="From before you used Billwren"
         amountMinor={year.input.settings.openingProfitMinor ?? 0}
-        onPress={() => setIsSheetOpen(true)}
+        onPress={onEditOpening}
       />
       <FigureRow
         variant="total"
         label={getProfitLabel(year.profitMinor)}
         amountMinor={year.profitMinor}
       />
-      {isSheetOpen && <OpeningProfitSheet year={year} onClose={() => setIsSheetOpen(false)} />}
     </FigureGroup>
   );
 }
@@ -85,6 +87,24 @@ function ProfitTaxStep({ year }: StepProps): ReactNode {
           label="Corporate tax"
           hint={`${formatPercent(settings.rates.corporateRateE3)} of ${formatMoney(Math.max(year.projectedProfitMinor, 0))}`}
           amountMinor={year.liabilities.corporate.yearMinor}
+        />
+      )}
+    </FigureGroup>
+  );
+}
+
+function VatStep({ year, onEditOpening }: OpeningStepProps): ReactNode {
+  const { address, taxMode } = useProfile();
+  const { openingVatMinor } = year.input.settings;
+  return (
+    <FigureGroup title={`Step 4 · ${getTaxLabel(address.country)}`}>
+      <VatRows range={year.range} vatReturn={year.vatReturn} />
+      {(taxMode === 'regular' || openingVatMinor !== 0) && (
+        <FigureRow
+          label={`Opening ${getTaxLabel(address.country, 'middle')}`}
+          hint="Owed from before you used Billwren"
+          amountMinor={openingVatMinor}
+          onPress={onEditOpening}
         />
       )}
     </FigureGroup>
@@ -155,15 +175,14 @@ function LiabilityRows({ year, kind }: StepProps & { kind: TaxKind }): ReactNode
 
 /** The working of one year's reserve, from its records to the amount to set aside. */
 export function ReserveSteps({ year }: StepProps): ReactNode {
-  const { country } = useProfile().address;
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const openSheet = (): void => setIsSheetOpen(true);
   return (
     <>
-      <ProfitStep year={year} />
+      <ProfitStep year={year} onEditOpening={openSheet} />
       <ProjectionStep year={year} />
       <ProfitTaxStep year={year} />
-      <FigureGroup title={`Step 4 · ${getTaxLabel(country)}`}>
-        <VatRows range={year.range} vatReturn={year.vatReturn} />
-      </FigureGroup>
+      <VatStep year={year} onEditOpening={openSheet} />
       <TotalStep year={year} />
       <FigureGroup
         title="Step 6 · What to keep now"
@@ -178,6 +197,7 @@ export function ReserveSteps({ year }: StepProps): ReactNode {
           amountMinor={year.outstandingMinor}
         />
       </FigureGroup>
+      {isSheetOpen && <OpeningProfitSheet year={year} onClose={() => setIsSheetOpen(false)} />}
     </>
   );
 }

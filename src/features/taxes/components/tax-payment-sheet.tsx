@@ -10,6 +10,7 @@ import { SelectField } from '@/components/form/select-field';
 import { MoneyField } from '@/components/form/text-field';
 import { useFieldFormat, useZodForm } from '@/components/form/use-zod-form';
 import { showToast } from '@/components/toast';
+import { getTaxYear, type IsoDate } from '@/domain/dates';
 import { taxKindSchema, type TaxKind, type TaxPayment } from '@/domain/records/tax-payment';
 import { formatTaxYear } from '@/domain/tax/tax-years';
 import { formatMoneyField } from '@/domain/validation/number-fields';
@@ -84,9 +85,14 @@ export function TaxPaymentSheet({ taxPayment, onClose }: TaxPaymentSheetProps): 
   const kindOptions = taxKindSchema.options
     .filter((kind) => kind === taxPayment.kind || applicableKinds?.includes(kind))
     .map((kind) => ({ value: kind, label: getTaxKindLabel(kind, address.country) }));
-  const yearOptions = [...new Set([currentYear, ...listEarlierYears(currentYear), taxYear])].map(
-    (year) => ({ value: year, label: formatTaxYear(year, taxYearStart) }),
-  );
+  const yearOptions = [
+    ...new Set([currentYear, ...listEarlierYears(currentYear), taxYear, chosenYear]),
+  ].map((year) => ({ value: year, label: formatTaxYear(year, taxYearStart) }));
+
+  // A payment is rarely for a year that has not begun.
+  function limitTaxYear(date: IsoDate | null): void {
+    if (date) form.setValue('taxYear', Math.min(chosenYear, getTaxYear(date, taxYearStart)));
+  }
 
   async function savePayment(input: TaxPaymentInput): Promise<void> {
     await store.write((tx) => saveTaxPayment(tx, input, id));
@@ -122,7 +128,13 @@ export function TaxPaymentSheet({ taxPayment, onClose }: TaxPaymentSheetProps): 
         hint={isNewPayment ? amountHint : undefined}
       />
       <Columns minWidth={150}>
-        <DateField control={control} name="date" label="Date" maxDate={today} />
+        <DateField
+          control={control}
+          name="date"
+          label="Date"
+          maxDate={today}
+          onChange={limitTaxYear}
+        />
         <SelectField control={control} name="taxYear" label="For tax year" options={yearOptions} />
       </Columns>
       {id !== undefined && (

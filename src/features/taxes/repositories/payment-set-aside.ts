@@ -1,12 +1,13 @@
 import { getTaxYear, type IsoDate } from '@/domain/dates';
 import { createInvoiceEntries } from '@/domain/tax/invoice-entries';
 import { sumAccount } from '@/domain/tax/ledger';
+import { isOpeningProfitMissing } from '@/domain/tax/opening-amounts';
 import { calculateReserve, type Reserve } from '@/domain/tax/reserve';
 import { loadInvoiceHistories } from '@/storage/projections/ledger';
 import { getProfile } from '@/storage/records';
 
 import { findFirstLedgerDate } from './ledger-totals';
-import { getYearReserve, isOpeningProfitMissing } from './reserve';
+import { getYearReserve } from './reserve';
 
 import type { Payment } from '@/domain/records/payment';
 import type { Database } from '@/storage/database';
@@ -80,6 +81,6 @@ export async function getPaymentSetAside(
     profitTaxMinor,
     totalMinor: salesTaxMinor + profitTaxMinor,
     needsOpeningProfit:
-      !before.hasEnded && isOpeningProfitMissing(before, await findFirstLedgerDate(db)),
+      !before.hasEnded && isOpeningProfitMissing(before.input, await findFirstLedgerDate(db)),
   };
 }

@@ -1,11 +1,6 @@
-import {
-  countDaysBetween,
-  getTaxYear,
-  getTaxYearRange,
-  type DateRange,
-  type IsoDate,
-} from '@/domain/dates';
+import { getTaxYear, getTaxYearRange, type DateRange, type IsoDate } from '@/domain/dates';
 import { sumBy } from '@/domain/decimal';
+import { hasOpeningAmount, isOpeningProfitMissing } from '@/domain/tax/opening-amounts';
 import { calculateProfitAndLoss, type ProfitAndLoss } from '@/domain/tax/profit-and-loss';
 import { calculateReserve, type Reserve, type ReserveInput } from '@/domain/tax/reserve';
 import { calculateVatReturn, type VatReturn } from '@/domain/tax/vat-return';
@@ -18,8 +13,6 @@ import { loadTaxContext, type TaxContext } from './tax-settings';
 import type { Database } from '@/storage/database';
 
 const MAX_EARLIER_YEARS = 10;
-/** Books that begin later than this in a tax year may be missing part of its profit. */
-const MID_YEAR_START_DAYS = 31;
 
 /** One tax year's reserve, with everything that it was worked out from. */
 export interface YearReserve extends Reserve {
@@ -98,11 +91,6 @@ export async function getYearReserve(
   return reserve;
 }
 
-export function isOpeningProfitMissing(year: YearReserve, firstDate: IsoDate | null): boolean {
-  if (firstDate === null || year.input.settings.openingProfitMinor !== null) return false;
-  return countDaysBetween(year.range.startDate, firstDate) >= MID_YEAR_START_DAYS;
-}
-
 function isLocalTaxRateMissing({ input, profitMinor }: YearReserve): boolean {
   const { legalForm, rates } = input.settings;
   return legalForm === 'sole' && profitMinor > 0 && rates.localTax?.rateE3 === null;
@@ -115,8 +103,8 @@ export async function getReserveSummary(db: Database, today: IsoDate): Promise<R
   const firstYear = getTaxYear(firstDate ?? today, context.profile.taxYearStart);
   // Years that were kept in other books are skipped, or a refund for one would count as a debt.
   const unsettledYears = listEarlierYears(taxYear).filter((year) => {
-    const { isSettled, openingProfitMinor } = context.getSettings(year);
-    return !isSettled && (year >= firstYear || Boolean(openingProfitMinor));
+    const settings = context.getSettings(year);
+    return !settings.isSettled && (year >= firstYear || hasOpeningAmount(settings));
   });
 
   const [currentYear, ...earlierYears] = await listYearReserves(
@@ -132,7 +120,7 @@ export async function getReserveSummary(db: Database, today: IsoDate): Promise<R
     unpaidYears,
     unpaidMinor,
     setAsideMinor: currentYear.outstandingMinor + unpaidMinor,
-    needsOpeningProfit: isOpeningProfitMissing(currentYear, firstDate),
+    needsOpeningProfit: isOpeningProfitMissing(currentYear.input, firstDate),
     needsLocalTaxRate: isLocalTaxRateMissing(currentYear),
   };
 }

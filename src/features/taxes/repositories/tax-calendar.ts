@@ -20,6 +20,6 @@ export async function saveTaxCalendar(tx: Transaction, calendar: TaxCalendar): P
   if (settings === null || (await findRecord(tx.db, 'taxSettings', String(year)))) return;
   await tx.saveRecords('taxSettings', [
     { ...settings, id: String(year), rates: { ...settings.rates, year } },
-    { ...settings, openingProfitMinor: null },
+    { ...settings, openingProfitMinor: null, openingVatMinor: 0 },
   ]);
 }

@@ -14,8 +14,10 @@ import { useLiveQuery } from '@/providers/use-live-query';
 import { FigureGroup, FigureRow } from '../components/figure-row';
 import { PeriodPicker } from '../components/period-picker';
 import { ProfitRows } from '../components/profit-rows';
+import { SwitchNotice } from '../components/switch-notice';
 import { getProfitLabel } from '../labels';
 import { buildProfitAndLossPage } from '../profit-and-loss-page';
+import { findSwitchDate } from '../repositories/period-notices';
 import { getProfitAndLoss } from '../repositories/reports';
 
 export function ProfitAndLossScreen(): ReactNode {
@@ -30,8 +32,9 @@ export function ProfitAndLossScreen(): ReactNode {
 
   async function sharePdf(): Promise<void> {
     const profitAndLoss = await runtime.store.read((db) => getProfitAndLoss(db, period));
+    const switchDate = await runtime.store.read((db) => findSwitchDate(db, period));
     const periodName = formatPeriod(period, profile.taxYearStart, formatter);
-    const report = { profile, range: period, periodName, profitAndLoss, today };
+    const report = { profile, range: period, periodName, profitAndLoss, switchDate, today };
     await sharePageAsPdf(runtime, buildProfitAndLossPage(report, formatter));
   }
 
@@ -50,6 +53,7 @@ export function ProfitAndLossScreen(): ReactNode {
       }
     >
       <PeriodPicker period={period} onChange={setPeriod} yearStart={profile.taxYearStart} />
+      <SwitchNotice range={period} />
       <QueryView query={query}>
         {(profitAndLoss) => (
           <FigureGroup footnote="An invoice counts when it is paid, not when it is sent. Tap a line to see its records.">

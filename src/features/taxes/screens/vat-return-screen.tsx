@@ -16,6 +16,7 @@ import { useLiveQuery } from '@/providers/use-live-query';
 
 import { FigureGroup, FigureRow } from '../components/figure-row';
 import { PeriodPicker } from '../components/period-picker';
+import { SwitchNotice } from '../components/switch-notice';
 import { VatRows } from '../components/vat-rows';
 import { getSalesLabel } from '../labels';
 import { getVatReturn } from '../repositories/reports';
@@ -105,6 +106,7 @@ export function VatReturnScreen(): ReactNode {
           message={`You are exempt and charge no ${getTaxLabel(address.country, 'middle')}, so you usually have no return to file.`}
         />
       )}
+      <SwitchNotice range={period} />
       <QueryView query={query}>
         {(vatReturn) => (
           <>

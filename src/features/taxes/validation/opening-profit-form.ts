@@ -3,10 +3,9 @@ import { z } from 'zod';
 import { createMoneyField, type FieldFormat } from '@/domain/validation/number-fields';
 
 export function createOpeningProfitSchema(format: FieldFormat) {
-  return z.object({
-    openingProfitMinor: createMoneyField(format, {
-      sign: 'any',
-      requiredMessage: 'Enter an amount, or 0 if there was none.',
-    }),
+  const amountField = createMoneyField(format, {
+    sign: 'any',
+    requiredMessage: 'Enter an amount, or 0 if there was none.',
   });
+  return z.object({ openingProfitMinor: amountField, openingVatMinor: amountField });
 }

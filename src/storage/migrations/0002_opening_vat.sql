@@ -1,0 +1,1 @@
+ALTER TABLE `tax_settings` ADD `opening_vat_minor` integer DEFAULT 0 NOT NULL;
