@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { getButton, getTextField } from './support/controls';
 import {
   buildInvoice,
@@ -69,6 +71,43 @@ test('the home amount follows a foreign amount until it is edited', async ({ app
   await getButton(page, 'Save payment').click();
 
   await expect(getButton(page, /^Payment/)).toContainText(/€97\.10.*\$110\.00/);
+});
+
+test('a home amount far from the invoice’s rate is saved only once confirmed', async ({
+  app,
+  page,
+}) => {
+  await openDocumentDetail(app, buildInvoice({ currency: 'USD', exchangeRate: '0.9' }));
+  await getButton(page, 'Record payment').click();
+  await getTextField(page, 'Received in EUR').fill('19000');
+
+  await getButton(page, 'Save payment').click();
+  await expect(page.getByRole('alertdialog')).toContainText('$214.20 is €192.78');
+  await getButton(page, 'Correct it').click();
+  expect(await app.executeSql('select id from payments')).toEqual([]);
+
+  await getButton(page, 'Save payment').click();
+  await getButton(page, 'Yes, save it').click();
+  await expect(getButton(page, /^Payment/)).toContainText('€19,000.00');
+});
+
+test('a payment dated in a paid VAT period warns about that return', async ({ app, page }) => {
+  const taxPayment = {
+    id: randomUUID(),
+    kind: 'sales',
+    taxYear: 2026,
+    date: '2027-01-05',
+    amountMinor: 100,
+    createdAt: 0,
+  };
+  await openDocumentDetail(app, buildInvoice(), { taxPayment: [taxPayment] });
+  await getButton(page, 'Record payment').click();
+
+  await getButton(page, /^Date:/).click();
+  await getButton(page, 'Previous month').click();
+  await page.getByRole('checkbox', { name: 'December 30, 2026' }).click();
+
+  await expect(page.getByText('This changes your VAT return for Q4 2026')).toBeVisible();
 });
 
 test('a voided payment stays in the history', async ({ app, page }) => {

@@ -7,6 +7,8 @@ import { Text } from '@/components/text';
 import { useAction } from '@/components/use-action';
 import { redateDraft, type DraftInput } from '@/domain/documents/drafts';
 import { describeError } from '@/domain/errors';
+import { FiledPeriodNotice } from '@/features/taxes/components/filed-period-notice';
+import { useProfile } from '@/providers/profile-context';
 import { useRuntime } from '@/providers/runtime-context';
 import { useToday } from '@/providers/today-provider';
 import { useFormatter } from '@/providers/use-formatter';
@@ -50,6 +52,7 @@ function FinaliseConfirmation({
 }: FinaliseConfirmationProps): ReactNode {
   const { store } = useRuntime();
   const today = useToday();
+  const { vatBasis } = useProfile();
   const { formatDate, formatMoney } = useFormatter();
   const sendDocument = useSendDocument();
   const [refundMethod, setRefundMethod] = useState(replacement?.defaultRefundMethod ?? 'bank');
@@ -92,6 +95,9 @@ function FinaliseConfirmation({
           message={`It is dated ${formatDate(document.issueDate)}${isAlreadyDue ? ', and will be overdue at once' : ''}.`}
           action={{ label: 'Date it today', onPress: onDateToday }}
         />
+      )}
+      {isInvoice && vatBasis === 'invoiced' && (
+        <FiledPeriodNotice affectsVat date={document.issueDate} />
       )}
       <MissingDetails document={document} onLeave={onDismiss} />
       <FinalisationSummary document={document} />

@@ -1,7 +1,11 @@
+import { useWatch } from 'react-hook-form';
+
 import { RadioField } from '@/components/form/choice-fields';
 import { DateField } from '@/components/form/date-field';
 import { FormSheet } from '@/components/form/form-sheet';
 import { useZodForm } from '@/components/form/use-zod-form';
+import { FiledPeriodNotice } from '@/features/taxes/components/filed-period-notice';
+import { useProfile } from '@/providers/profile-context';
 import { useToday } from '@/providers/today-provider';
 import { useFormatter } from '@/providers/use-formatter';
 
@@ -26,11 +30,13 @@ const BAD_DEBT_OPTION = {
 
 export function WriteOffSheet({ invoice, onClose }: InvoiceSheetProps): ReactNode {
   const today = useToday();
+  const { vatBasis } = useProfile();
   const { formatMoney } = useFormatter();
   const savePayment = useSavePayment(invoice.currency);
   const hasPayment = invoice.receivedMinor > 0;
   // The two reasons are taxed differently, so neither is preselected when both are possible.
   const form = useZodForm(writeOffFormSchema, { kind: hasPayment ? '' : 'bad_debt', date: today });
+  const [kind, date] = useWatch({ control: form.control, name: ['kind', 'date'] });
 
   return (
     <FormSheet
@@ -48,6 +54,10 @@ export function WriteOffSheet({ invoice, onClose }: InvoiceSheetProps): ReactNod
         options={hasPayment ? [BANK_FEE_OPTION, BAD_DEBT_OPTION] : [BAD_DEBT_OPTION]}
       />
       <DateField control={form.control} name="date" label="Date" maxDate={today} />
+      <FiledPeriodNotice
+        date={date}
+        affectsVat={vatBasis === (kind === 'bank_fee' ? 'paid' : 'invoiced')}
+      />
     </FormSheet>
   );
 }
