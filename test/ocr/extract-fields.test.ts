@@ -3,17 +3,11 @@ import { describe, expect, test } from 'vitest';
 import { getDateOrder } from '@/domain/date-order';
 import { createFormatter } from '@/domain/formatter';
 
+import { buildLines } from './build-lines';
 import { extractFields } from '../../server/ocr/fields/extract-fields';
 
-/** Converts text, with ` / ` between lines, to confidently recognised words. */
-function buildLines(text) {
-  return text
-    .split(' / ')
-    .map((line) => line.split(' ').map((word) => ({ text: word, confidence: 92 })));
-}
-
 function extractFromText(text, dateOrder = 'day_first') {
-  const passes = [text].flat().map(buildLines);
+  const passes = [text].flat().map((passText) => buildLines(passText));
   return extractFields(passes, { dateOrder, latestDate: '2027-01-08' }, 'probable');
 }
 
@@ -157,8 +151,18 @@ describe('vendor', () => {
     expect(extractFromText(text).vendor).toBe(expected);
   });
 
+  test('is the start of a name that repeats a barely legible logo', () => {
+    const lines = [
+      ...buildLines('Holzwelt®', 35),
+      ...buildLines('BAUMARKT / Holzwelt Leipzig Nord'),
+    ];
+    const options = { dateOrder: 'day_first', latestDate: '2027-01-08' };
+    expect(extractFields([lines], options, 'probable').vendor).toBe('Holzwelt');
+  });
+
   test.each([
     'INVOICE / Bill to / Lindner Joinery Ltd',
+    'RECEIPT / Description Qty Price / Wood glue',
     'Kassenbon / Lindenstraße 12 / 10969 Berlin',
   ])('is empty for "%s"', (text) => {
     expect(extractFromText(text).vendor).toBeNull();

@@ -2,6 +2,7 @@ import { hasAmount } from './amount-lines';
 import {
   ENGLISH_LEGAL_FORM,
   GERMAN_LEGAL_FORM,
+  ITEM_TABLE_HEADING,
   KIND_OF_BUSINESS,
   RECIPIENT_LABEL,
 } from './header-patterns';
@@ -65,7 +66,7 @@ export function getHeaderLines(lines: TextLine[]): TextLine[] {
   for (const line of lines.map(trimNoise).filter(isLegibleLine)) {
     const text = getSearchText(line);
     if (headerLines.length === MAX_HEADER_LINES || RECIPIENT_LABEL.test(text)) break;
-    if (headerLines.length > 1 && hasAmount(line)) break;
+    if (ITEM_TABLE_HEADING.test(text) || (headerLines.length > 1 && hasAmount(line))) break;
     const nameStart = isNameContinuation(text) ? (headerLines.pop() ?? []) : [];
     headerLines.push([...nameStart, ...line]);
   }

@@ -24,9 +24,10 @@ export const WEB_DOMAIN =
   /(?:www ?[.,] ?|[@#]|\/\/(?!www))([a-z\d-]{3,})|([a-z\d-]{3,})(?: ?\. ?(?:com|net|de|at|ch|co)\b| (?:com|de)\/)/g;
 
 export const GENERIC_TEXT =
-  /invoice|receipt|rechnung|quittung|beleg|kassenbon|\b(?:bon|bill|tax|official|copy|kopie|duplicate|cash(?! ?&)|sales?$|guest check|thanks?|danke?|wiedersehen|welcome|willkommen|table|tisch|order|date|datum|cashier|kasse|total|summe|page|seite|formerly|description|qty|menge)\b|:/;
+  /invoice|receipt|rechnung|quittung|beleg|kassenbon|\b(?:bon|bill|tax|official|copy|kopie|duplicate|cash(?! ?&)|(?:cash)?sales?$|guest check|thanks?|danke?|wiedersehen|welcome|willkommen|table|tisch|order|date|datum|cashier|kasse|total|summe|page|seite|formerly)\b|:/;
 export const NAME_PREFIX =
   /^(?:welcome to|(?:herzlich )?willkommen (?:bei|im|in)|thank(?:s| you) for (?:shopping|dining) (?:at|with)|(?:from|sold by):|(?:(?:tax )?invoice|rechnung)(?= \w[^\d:]{8,}$)) /;
 export const TITLE_SUFFIX = / (?:(?:tax )?invoice|receipt|rechnung|quittung)\b/;
 export const RECIPIENT_LABEL =
   /\b(?:bill(?:ed)?|sold|ship|invoice) to\b|rechnungsadresse|empfanger/;
+export const ITEM_TABLE_HEADING = /\b(?:description|qty|quantity|bezeichnung|menge)\b/;

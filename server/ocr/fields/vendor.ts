@@ -23,6 +23,7 @@ import {
 import type { Candidate } from './candidates';
 
 const MAX_NAME_WORDS = 9;
+const MIN_BRAND_LENGTH = 3;
 /** By rank among the header's possible names. */
 const POSITION_SCORES = [3, 1.5, 1];
 const ENGLISH_LEGAL_FORM_SCORE = 3.5;
@@ -31,7 +32,7 @@ const GERMAN_LEGAL_FORM_SCORE = 0.5;
 const KIND_OF_BUSINESS_SCORE = 0.75;
 const REGISTRATION_NUMBER_SCORE = 2;
 const ABOVE_ADDRESS_SCORE = 0.75;
-const WEB_DOMAIN_SCORE = 2.5;
+const BRAND_SCORE = 2.5;
 /** A name below the seller's address is usually the customer's. */
 const BELOW_ADDRESS_FACTOR = 1 / 3;
 
@@ -65,11 +66,19 @@ function isPossibleName(name: TextLine): boolean {
   return findLegalForm(text) !== null || !NON_NAME_PATTERNS.some((pattern) => pattern.test(text));
 }
 
-/** Returns the first words of `name` if they spell one of the receipt's web domains. */
-function findBrand(name: TextLine, domains: string[]): TextLine | undefined {
+/** Returns the first words of `name` if they spell one of `brands`. */
+function findBrand(name: TextLine, brands: string[]): TextLine | undefined {
+  const keys = brands.map(getComparisonKey).filter((key) => key.length >= MIN_BRAND_LENGTH);
   return name
     .map((_word, index) => name.slice(0, index + 1))
-    .find((prefix) => domains.includes(getComparisonKey(getSearchText(prefix))));
+    .findLast((prefix) => keys.includes(getComparisonKey(getSearchText(prefix))));
+}
+
+/** Returns the first words of `name` if they repeat a line above it, however low its confidence. */
+function findLogoText(name: TextLine, lines: TextLine[]): string | undefined {
+  const lineIndex = lines.findIndex((line) => line.some((word) => name.includes(word)));
+  const brand = findBrand(name, lines.slice(0, lineIndex).map(getSearchText));
+  return brand && getSearchText(brand);
 }
 
 function scoreWording(text: string): number {
@@ -97,23 +106,24 @@ function formatName(name: TextLine): string {
 
 /** Scores the lines at the top of a receipt by how much each looks like the seller's name. */
 export function findVendorCandidates(lines: TextLine[]): Candidate<string>[] {
-  const domains = [...lines.map(getSearchText).join('\n').matchAll(WEB_DOMAIN)].map((match) =>
-    getComparisonKey(match[1] ?? match[2] ?? ''),
+  const domains = [...lines.map(getSearchText).join('\n').matchAll(WEB_DOMAIN)].map(
+    (match) => match[1] ?? match[2] ?? '',
   );
   const headerLines = getHeaderLines(lines);
   const headerTexts = headerLines.map(getSearchText);
   const names = headerLines
     .map((line, index) => ({ name: extractName(line), index }))
     .filter(({ name }) => isPossibleName(name));
+  const brands = [...domains, ...names.flatMap(({ name }) => findLogoText(name, lines) ?? [])];
 
   return names.map(({ name, index }, rank) => {
     const text = getSearchText(name);
-    const brand = findBrand(name, domains);
+    const brand = findBrand(name, brands);
     let score =
       (POSITION_SCORES[rank] ?? 0) +
       scoreWording(text) +
       scoreFollowingText(headerTexts[index], headerTexts[index + 1]) +
-      (brand ? WEB_DOMAIN_SCORE : 0);
+      (brand ? BRAND_SCORE : 0);
     const textsAbove = headerTexts.slice(names[0]?.index, index);
     if (textsAbove.some((textAbove) => ADDRESS.test(textAbove))) score *= BELOW_ADDRESS_FACTOR;
 
