@@ -1,56 +1,91 @@
 import { sumBy } from '@/domain/decimal';
 
-import { createPipeline, type GreyImage, renderGreyImage, WHITE } from './image/grey-image';
-import { recogniseLines, type TesseractOptions } from './tesseract';
+import { getMeanConfidence, type Word } from './fields/text-line';
+import { createPipeline, renderGreyImage } from './image/grey-image';
+import { splitIntoBands } from './image/text-bands';
 
-/** In order of likelihood, given that the image's lines have been made horizontal. */
-const ROTATIONS = [0, 180, 90, 270];
-/** Where bands are sampled, as the fraction of ink above them. */
-const BAND_POSITIONS = [0.4, 0.65, 0.12];
-const BAND_HEIGHT = 260;
-const INK_SAMPLING_STEP = 17;
+import type { TextImage } from './image/clean-image';
+import type { BandReader } from './tesseract';
+
+export interface Page {
+  image: TextImage;
+  bands: TextImage[];
+}
+
+interface Orientation {
+  /** The clockwise rotation of the image. */
+  degrees: number;
+  /** A moving average of the samples' confidence, from 0 to 100. */
+  confidence: number;
+  sampleCount: number;
+  legibleCharacterCount: number;
+  /** Computed for the first sample. */
+  page?: Page;
+}
+
+/** The image's lines are usually horizontal already, so 90 and 270 degrees are unlikely. */
+const INITIAL_ESTIMATES = [
+  { degrees: 0, confidence: 90 },
+  { degrees: 180, confidence: 55 },
+  { degrees: 90, confidence: 40 },
+  { degrees: 270, confidence: 40 },
+];
+/** The weight of the latest sample in an orientation's `confidence`. */
+const SAMPLE_WEIGHT = 0.35;
+const MAX_SAMPLES_PER_ORIENTATION = 16;
+/** In multiples of the text height. */
+const MAX_SAMPLE_HEIGHT = 4;
 const MIN_WORD_CONFIDENCE = 80;
 const CONCLUSIVE_CHARACTER_COUNT = 16;
 
-/** Returns the row that has `fraction` of the image's ink above it. */
-function findInkQuantileRow({ pixels, width }: GreyImage, fraction: number): number {
-  const inkIndexes: number[] = [];
-  for (let index = 0; index < pixels.length; index += INK_SAMPLING_STEP) {
-    if ((pixels[index] ?? WHITE) < WHITE / 2) inkIndexes.push(index);
-  }
-  return Math.floor((inkIndexes[Math.floor(inkIndexes.length * fraction)] ?? 0) / width);
+async function createRotatedPage(source: TextImage, degrees: number): Promise<Page> {
+  const rotated = await renderGreyImage(createPipeline(source).rotate(degrees));
+  const image = { ...rotated, textHeight: source.textHeight };
+  return { image, bands: splitIntoBands(image) };
 }
 
-async function extractBand(
-  image: GreyImage,
-  degrees: number,
-  position: number,
-): Promise<GreyImage> {
-  const rotated = await renderGreyImage(createPipeline(image).rotate(degrees));
-  const { pixels, width } = rotated;
-  const centreRow = findInkQuantileRow(rotated, position);
-  const top = Math.max(0, centreRow - BAND_HEIGHT / 2);
-  const bottom = Math.min(rotated.height, top + BAND_HEIGHT);
-  return { pixels: pixels.subarray(top * width, bottom * width), width, height: bottom - top };
+/** Cuts up a tall band, which is slow to read as a whole. */
+function splitIntoSamples(band: TextImage): TextImage[] {
+  const height = band.textHeight * MAX_SAMPLE_HEIGHT;
+  if (band.height <= height) return [band];
+  const sample = { ...band, height, pixels: band.pixels.subarray(0, band.width * height) };
+  const pixels = band.pixels.subarray(sample.pixels.length);
+  return [sample, ...splitIntoSamples({ ...band, height: band.height - height, pixels })];
 }
 
 /** Short words and digits are not counted, because many of them are also legible upside down. */
-async function countLegibleCharacters(band: GreyImage, options: TesseractOptions): Promise<number> {
-  const words = (await recogniseLines(band, options)).flat();
+function countLegibleCharacters(words: Word[]): number {
   return sumBy(words, ({ text, confidence }) =>
     confidence >= MIN_WORD_CONFIDENCE && /\p{L}{4}/u.test(text) ? text.length : 0,
   );
 }
 
-/** Returns the clockwise rotation in degrees that makes the text upright, by reading samples. */
-export async function detectRotation(image: GreyImage, options: TesseractOptions): Promise<number> {
-  const candidates = ROTATIONS.map((degrees) => ({ degrees, characterCount: 0 }));
-  for (const position of BAND_POSITIONS) {
-    for (const candidate of candidates) {
-      const band = await extractBand(image, candidate.degrees, position);
-      candidate.characterCount += await countLegibleCharacters(band, options);
-      if (candidate.characterCount >= CONCLUSIVE_CHARACTER_COUNT) return candidate.degrees;
-    }
+/**
+ * Rotates `image` so that its text is upright. Each sample is read in the orientation with the
+ * highest confidence so far, until one orientation has enough legible words.
+ */
+export async function findUprightPage(image: TextImage, readBand: BandReader): Promise<Page> {
+  const orientations = INITIAL_ESTIMATES.map((estimate): Orientation => ({
+    ...estimate,
+    sampleCount: 0,
+    legibleCharacterCount: 0,
+  }));
+  const queue = [...orientations];
+  for (let orientation = queue.shift(); orientation; orientation = queue.shift()) {
+    orientation.page ??= await createRotatedPage(image, orientation.degrees);
+    const sample = orientation.page.bands.flatMap(splitIntoSamples)[orientation.sampleCount];
+    if (!sample) continue;
+
+    const words = (await readBand(sample)).flat();
+    const confidence = words.length > 0 ? getMeanConfidence(words) : 0;
+    orientation.confidence += (confidence - orientation.confidence) * SAMPLE_WEIGHT;
+    orientation.sampleCount += 1;
+    orientation.legibleCharacterCount += countLegibleCharacters(words);
+    if (orientation.legibleCharacterCount >= CONCLUSIVE_CHARACTER_COUNT) break;
+
+    if (orientation.sampleCount < MAX_SAMPLES_PER_ORIENTATION) queue.push(orientation);
+    queue.sort((a, b) => b.confidence - a.confidence);
   }
-  return candidates.reduce((a, b) => (b.characterCount > a.characterCount ? b : a)).degrees;
+  const [best] = orientations.sort((a, b) => b.legibleCharacterCount - a.legibleCharacterCount);
+  return best?.page ?? { image, bands: [] };
 }

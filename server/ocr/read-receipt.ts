@@ -1,41 +1,99 @@
 import { PSM } from 'tesseract.js';
 
-import { extractFields } from './fields/extract-fields';
-import { cleanImage } from './image/clean-image';
-import { createPipeline, type GreyImage, renderGreyImage } from './image/grey-image';
-import { renderText, type TextStyle } from './image/render-text';
-import { detectRotation } from './orientation';
-import { recogniseLines, type TesseractOptions } from './tesseract';
+import { extractFields, findUncertainFields } from './fields/extract-fields';
+import { hasReachedFooter, mayContainField } from './fields/relevant-lines';
+import { cleanImage, type TextImage } from './image/clean-image';
+import { findUprightPage, type Page } from './orientation';
+import { type BandReader, createBandReader, type RecognitionOptions } from './tesseract';
 
 import type { DateOptions } from './fields/date';
 import type { TextLine } from './fields/text-line';
+import type { GreyImage } from './image/grey-image';
 import type { ReceiptFields } from '@/protocol/ocr';
 
-/**
- * The passes differ so that their mistakes do. The German model comes first because it also reads
- * English, while the English one has no umlauts.
- */
-const PASSES: (TextStyle & TesseractOptions)[] = [
-  { language: 'deu', segmentation: PSM.SINGLE_BLOCK, textHeight: 28, thickensStrokes: true },
-  { language: 'eng', segmentation: PSM.SINGLE_BLOCK, textHeight: 28, thickensStrokes: false },
-  { language: 'eng', segmentation: PSM.SINGLE_COLUMN, textHeight: 22, thickensStrokes: false },
+interface RecognisedBand {
+  band: TextImage;
+  lines: TextLine[];
+}
+
+/** The German model also reads English, while the English one has no umlauts. */
+const FIRST_PASS: RecognitionOptions = {
+  language: 'deu',
+  segmentation: PSM.SINGLE_BLOCK,
+  widthFactor: 1,
+  thickensStrokes: true,
+};
+
+/** The passes differ so that their mistakes do. Each runs while one of its `fields` is uncertain. */
+const LATER_PASSES: (RecognitionOptions & { fields: (keyof ReceiptFields)[] })[] = [
+  {
+    fields: ['date', 'total', 'vendor'],
+    language: 'eng',
+    segmentation: PSM.SINGLE_BLOCK,
+    widthFactor: 1.3,
+    thickensStrokes: false,
+  },
+  // RAW_LINE does not clip digits that are taller than their label. Its confidences are too low to
+  // rank vendor names.
+  {
+    fields: ['date', 'total'],
+    language: 'eng',
+    segmentation: PSM.RAW_LINE,
+    widthFactor: 1.3,
+    thickensStrokes: true,
+  },
 ];
 
-/** Runs recognition passes over `photo` until every field is found or the passes run out. */
+/** Reads the uncut page, because a band's edge can run through a tilted or curled line. */
+const PAGE_PASS: RecognitionOptions = { ...FIRST_PASS, language: 'eng' };
+
+async function readUntilFooter(
+  page: Page,
+  readBand: BandReader,
+  options: DateOptions,
+): Promise<RecognisedBand[]> {
+  const bands: RecognisedBand[] = [];
+  for (const band of page.bands) {
+    bands.push({ band, lines: await readBand(band) });
+    const linesSoFar = bands.flatMap(({ lines }) => lines);
+    if (hasReachedFooter(linesSoFar, options)) break;
+  }
+  return bands;
+}
+
+/** Returns the lines of all `bands`, with a new reading of those that may hold one of `fields`. */
+async function rereadFields(
+  bands: RecognisedBand[],
+  fields: (keyof ReceiptFields)[],
+  pass: RecognitionOptions,
+): Promise<TextLine[]> {
+  const readBand = createBandReader(pass);
+  const passLines: TextLine[] = [];
+  for (const [index, { band, lines }] of bands.entries()) {
+    const isRelevant = fields.some((field) => mayContainField(field, lines, index));
+    passLines.push(...(isRelevant ? await readBand(band) : lines));
+  }
+  return passLines;
+}
+
+/** Reads `photo` once from the top, and then again wherever a field is uncertain. */
 export async function readReceipt(photo: GreyImage, options: DateOptions): Promise<ReceiptFields> {
-  const textImage = await cleanImage(photo);
-  if (!textImage) return { date: null, total: null, vendor: null };
+  const image = await cleanImage(photo);
+  if (!image) return { date: null, total: null, vendor: null };
 
-  const linesByPass: TextLine[][] = [];
-  let degrees: number | undefined;
-  for (const pass of PASSES) {
-    const image = await renderText(textImage, pass);
-    degrees ??= await detectRotation(image, pass);
-    const uprightImage = await renderGreyImage(createPipeline(image).rotate(degrees));
-    linesByPass.push(await recogniseLines(uprightImage, pass));
+  const readBand = createBandReader(FIRST_PASS);
+  const page = await findUprightPage(image, readBand);
+  const bands = await readUntilFooter(page, readBand, options);
+  const linesByPass = [bands.flatMap(({ lines }) => lines)];
+  for (const pass of LATER_PASSES) {
+    const uncertainFields = findUncertainFields(linesByPass, options);
+    const fields = pass.fields.filter((field) => uncertainFields.includes(field));
+    if (fields.length > 0) linesByPass.push(await rereadFields(bands, fields, pass));
+  }
 
-    const certainty = linesByPass.length === 1 ? 'certain' : 'probable';
-    if (!Object.values(extractFields(linesByPass, options, certainty)).includes(null)) break;
+  const { date, total } = extractFields(linesByPass, options, 'probable');
+  if (date === null || total === null) {
+    linesByPass.push(await createBandReader(PAGE_PASS)(page.image));
   }
   return extractFields(linesByPass, options, 'probable');
 }

@@ -2,14 +2,18 @@ import { createRequire } from 'node:module';
 
 import { createWorker, OEM, type PSM, type Worker } from 'tesseract.js';
 
-import { createPipeline, type GreyImage } from './image/grey-image';
+import { createPipeline } from './image/grey-image';
+import { renderText, type TextStyle } from './image/render-text';
 
 import type { TextLine } from './fields/text-line';
+import type { TextImage } from './image/clean-image';
 
-export interface TesseractOptions {
+export interface RecognitionOptions extends TextStyle {
   language: 'deu' | 'eng';
   segmentation: PSM;
 }
+
+export type BandReader = (band: TextImage) => Promise<TextLine[]>;
 
 const workers = new Map<string, Promise<Worker>>();
 
@@ -25,10 +29,7 @@ function getWorker(language: string): Promise<Worker> {
   return worker;
 }
 
-export async function recogniseLines(
-  image: GreyImage,
-  options: TesseractOptions,
-): Promise<TextLine[]> {
+async function recogniseLines(band: TextImage, options: RecognitionOptions): Promise<TextLine[]> {
   const worker = await getWorker(options.language);
   await worker.setParameters({
     tessedit_pageseg_mode: options.segmentation,
@@ -37,7 +38,7 @@ export async function recogniseLines(
     user_defined_dpi: '300',
     debug_file: '/dev/null',
   });
-  const png = await createPipeline(image)
+  const png = await createPipeline(await renderText(band, options))
     .toColourspace('b-w')
     .png({ compressionLevel: 0 })
     .toBuffer();
@@ -46,4 +47,14 @@ export async function recogniseLines(
     .flatMap((block) => block.paragraphs)
     .flatMap((paragraph) => paragraph.lines)
     .map((line) => line.words.map(({ text, confidence }) => ({ text, confidence })));
+}
+
+/** The reader caches its results, so a band that is asked for twice is recognised once. */
+export function createBandReader(options: RecognitionOptions): BandReader {
+  const linesByBand = new Map<TextImage, TextLine[]>();
+  return async (band) => {
+    const lines = linesByBand.get(band) ?? (await recogniseLines(band, options));
+    linesByBand.set(band, lines);
+    return lines;
+  };
 }

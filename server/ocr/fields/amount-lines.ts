@@ -68,7 +68,7 @@ export interface AmountLine {
   confidenceFactor: number;
 }
 
-function getRole(label: string): AmountRole {
+export function getRole(label: string): AmountRole {
   const text = label.replace(/total (?:amount|amt)|amount total|summe brutto/, 'total');
   return ROLE_MATCHERS.find(({ pattern }) => pattern.test(text))?.role ?? 'other';
 }

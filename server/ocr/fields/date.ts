@@ -49,6 +49,10 @@ const DEADLINE_LABEL =
   /\b(?:due|until|till|thru|by|before|exp\w*|valid|bis|fallig\w*|zahlungsziel)\b[^\d]{0,12}$/;
 const SECONDARY_LABEL = /(?:deliver|ship|order date|period|liefer|leistung|bestell|zeitraum)\D*$/;
 const TIME_PATTERN = /\d ?: ?[0-5]\d/;
+/** What remains of a misread date: digits around separators, a year, or a month beside a number. */
+const DATE_FRAGMENT = new RegExp(
+  `\\d ?/ ?\\d|[.,/-] ?\\w{1,3} ?[.,/-] ?\\d|\\b20\\d\\d\\b|${MONTH_NAME}\\W{0,3}\\d`,
+);
 
 function buildDate(year: number, month: number, day: number): IsoDate | null {
   if (!isExists(year, month - 1, day)) return null;
@@ -83,6 +87,11 @@ function findLineDates(line: TextLine, options: DateOptions): Candidate<IsoDate>
       ? { value, score: score * getConfidenceFactor(line, match.index) }
       : [];
   });
+}
+
+export function mayContainDate(line: TextLine): boolean {
+  const text = getSearchText(line);
+  return [DATE_LABEL, TIME_PATTERN, DATE_FRAGMENT].some((pattern) => pattern.test(text));
 }
 
 const FIRST_DATE_FACTOR = 1.4;

@@ -50,3 +50,12 @@ export function extractFields(
     vendor: selectVendor(passes.flatMap(findVendorCandidates), thresholds.minVendorScore),
   };
 }
+
+/** Returns the fields that a further recognition pass should read. */
+export function findUncertainFields(
+  passes: TextLine[][],
+  options: DateOptions,
+): (keyof ReceiptFields)[] {
+  const fields = extractFields(passes, options, 'certain');
+  return (['date', 'total', 'vendor'] as const).filter((field) => fields[field] === null);
+}

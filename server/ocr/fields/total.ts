@@ -129,3 +129,11 @@ export function findTotalCandidates(textLines: TextLine[]): Candidate<number>[] 
         : { value: amount, score };
     });
 }
+
+/** Whether the best candidate is both labelled as a total and matched by a payment. */
+export function isTotalPaid(textLines: TextLine[]): boolean {
+  const [best] = findTotalCandidates(textLines).sort((a, b) => b.score - a.score);
+  if (!best) return false;
+  const lines = findAmountLines(textLines);
+  return scoreLabel(best.value, lines) > 0 && scorePayment(best.value, lines) >= PAYMENT_SCORE;
+}

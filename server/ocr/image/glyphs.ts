@@ -1,13 +1,6 @@
-import type { GreyImage } from './grey-image';
+import { type Component, findComponents } from './components';
 
-/** The bounding box of a connected component of dark pixels. `x` and `y` are its centre. */
-interface Component {
-  x: number;
-  y: number;
-  /** The longer side of the bounding box, in pixels. */
-  size: number;
-  darkestLevel: number;
-}
+import type { GreyImage } from './grey-image';
 
 /** A component that has a neighbour of similar size, as a character in a word does. */
 export interface Glyph extends Component {
@@ -15,45 +8,9 @@ export interface Glyph extends Component {
   neighbourRadians: number;
 }
 
-const MIN_GLYPH_SIZE = 5;
-const MAX_GLYPH_SIZE = 160;
 const MAX_NEIGHBOUR_SIZE_RATIO = 1.6;
 /** In multiples of the glyph's size. */
 const MAX_NEIGHBOUR_DISTANCE = 1.3;
-
-function findComponents({ pixels, width, height }: GreyImage, threshold: number): Component[] {
-  const components: Component[] = [];
-  const isUnvisitedInk = pixels.map((level) => Number(level < threshold));
-
-  for (
-    let start = isUnvisitedInk.indexOf(1);
-    start >= 0;
-    start = isUnvisitedInk.indexOf(1, start)
-  ) {
-    let [left, right, top, bottom, darkestLevel] = [width, 0, height, 0, threshold];
-    const stack = [start];
-    for (let index = stack.pop(); index !== undefined; index = stack.pop()) {
-      if (!isUnvisitedInk[index]) continue;
-      isUnvisitedInk[index] = 0;
-      const x = index % width;
-      const y = (index - x) / width;
-      left = Math.min(left, x);
-      right = Math.max(right, x);
-      top = Math.min(top, y);
-      bottom = Math.max(bottom, y);
-      darkestLevel = Math.min(darkestLevel, pixels[index] ?? threshold);
-      if (x > 0) stack.push(index - 1);
-      if (x < width - 1) stack.push(index + 1);
-      if (y > 0) stack.push(index - width);
-      if (y < height - 1) stack.push(index + width);
-    }
-    const size = Math.max(right - left, bottom - top) + 1;
-    if (size >= MIN_GLYPH_SIZE && size <= MAX_GLYPH_SIZE) {
-      components.push({ x: (left + right) / 2, y: (top + bottom) / 2, size, darkestLevel });
-    }
-  }
-  return components;
-}
 
 /** Searches outwards from `index`. `components` must be sorted by `y`. */
 function findNearestNeighbour(components: Component[], index: number): Component | undefined {

@@ -2,7 +2,7 @@ import sharp, { type Sharp } from 'sharp';
 
 /** One byte per pixel in row-major order, from 0 (black) to 255 (white). */
 export interface GreyImage {
-  pixels: Uint8Array | Uint8ClampedArray;
+  pixels: Uint8Array;
   width: number;
   height: number;
 }
@@ -14,6 +14,10 @@ export function createPipeline({ pixels, width, height }: GreyImage): Sharp {
 }
 
 export async function renderGreyImage(pipeline: Sharp): Promise<GreyImage> {
-  const { data, info } = await pipeline.greyscale().raw().toBuffer({ resolveWithObject: true });
+  const { data, info } = await pipeline
+    .greyscale()
+    .toColourspace('b-w')
+    .raw()
+    .toBuffer({ resolveWithObject: true });
   return { pixels: data, width: info.width, height: info.height };
 }

@@ -1,5 +1,6 @@
 import { sumBy } from '@/domain/decimal';
 
+import type { Component } from './components';
 import type { Glyph } from './glyphs';
 import type { GreyImage } from './grey-image';
 import type { Region } from 'sharp';
@@ -11,7 +12,10 @@ const ANGLE_STEP_DEGREES = 0.25;
 const CROP_MARGIN = 2.5;
 
 /** Returns the median of `getValue`, weighted by size so that speckles count less than letters. */
-export function getWeightedMedian(glyphs: Glyph[], getValue: (glyph: Glyph) => number): number {
+export function getWeightedMedian(
+  glyphs: Component[],
+  getValue: (glyph: Component) => number,
+): number {
   let remainingWeight = sumBy(glyphs, (glyph) => glyph.size) / 2;
   for (const glyph of glyphs.toSorted((a, b) => getValue(a) - getValue(b))) {
     remainingWeight -= glyph.size;
