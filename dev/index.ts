@@ -14,17 +14,17 @@ import { appSwitcher } from './stand-ins/app-switcher';
 import { backend, SIGN_IN_REDIRECT_PATH } from './stand-ins/backend';
 import { biometrics } from './stand-ins/biometrics';
 import { clock } from './stand-ins/clock';
-import { keepCoveredScreensLaidOut } from './stand-ins/covered-screens';
 import { createDatabaseFile } from './stand-ins/database-file';
 import { fileStore } from './stand-ins/file-store';
 import { HtmlView } from './stand-ins/html-view';
+import { applyPhoneLayout } from './stand-ins/phone-layout';
 import { printFonts } from './stand-ins/print-fonts';
 import { printer } from './stand-ins/printer';
 import { secretStore } from './stand-ins/secret-store';
 import { shareSheet } from './stand-ins/share-sheet';
 
 function startWithStandIns(): void {
-  keepCoveredScreensLaidOut();
+  applyPhoneLayout();
   const keyring = createKeyring(secretStore);
 
   const lifecycle = startApp({

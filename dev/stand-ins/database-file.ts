@@ -50,6 +50,8 @@ export function createDatabaseFile(
     async openConnection() {
       throwIfFailing('databaseKey');
       const driver = createSqlDriver(await getConnection());
+      // In place of the phone's WAL mode, this also spares a new journal file for each commit.
+      await driver.executeScript('PRAGMA locking_mode = EXCLUSIVE');
       if ((await keyring.findKeys()) === null) await keyring.createKeys();
       await prepareDatabase(driver);
       return addCommitFailure(driver);

@@ -19,7 +19,7 @@ export function HtmlView({
           scrolling={isInteractive ? 'auto' : 'no'}
           tabIndex={isInteractive ? 0 : -1}
           style={{
-            position: 'absolute',
+            display: 'block',
             width: contentWidth,
             height: `calc(100cqh / ${scale})`,
             border: 0,

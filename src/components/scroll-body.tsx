@@ -47,6 +47,7 @@ export function ScrollBody({ footerHeight, children }: ScrollBodyProps): ReactNo
   return (
     <KeyboardAwareScrollView
       ref={scrollViewRef}
+      testID="scroll-body"
       bottomOffset={footerHeight + FIELD_MARGIN}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.container}

@@ -1,3 +1,5 @@
+import { getButton } from './support/controls';
+import { buildInvoice, openDocumentDetail } from './support/documents';
 import { readPdfText } from '../support/pdf-text';
 import { buildClient } from '../support/records';
 import { expect, test } from './support/fixtures';
@@ -30,4 +32,15 @@ test('a PDF is printed and shared while offline', async ({ app, page }) => {
   );
 
   expect(readPdfText(file.bytes).trim()).toBe('Grüße');
+});
+
+test('the page preview fills its card', async ({ app, page }) => {
+  await openDocumentDetail(app, buildInvoice());
+  const card = getButton(page, 'Open full-screen preview');
+
+  const frameBox = await card.locator('iframe').boundingBox();
+  const cardBox = await card.boundingBox();
+
+  for (const key of ['x', 'y', 'width', 'height'])
+    expect(frameBox[key]).toBeCloseTo(cardBox[key], -1);
 });
