@@ -8,11 +8,13 @@ import { EmptyState, type EmptyStateProps } from './empty-state';
 import { ErrorState, LoadingState } from './query-view';
 import { useGutter } from './use-gutter';
 
-import type { LiveList } from '@/providers/use-live-query';
+import type { LiveList } from '@/providers/use-live-list';
 import type { ReactNode } from 'react';
 
 /** Every row within this distance of the screen renders again on each keystroke of a search. */
 const DRAW_DISTANCE = 250;
+/** By default, rows that a fast scroll passes are not reported. */
+const VIEWABILITY_CONFIG = { minimumViewTime: 0 };
 
 interface ListProps<Row> {
   /** A `useLiveList` result, or `{ rows }` for rows that are already in memory. */
@@ -86,6 +88,10 @@ export function List<Row>({
       drawDistance={DRAW_DISTANCE}
       onEndReached={list.loadNextPage}
       onEndReachedThreshold={1}
+      viewabilityConfig={VIEWABILITY_CONFIG}
+      onViewableItemsChanged={({ viewableItems }) =>
+        list.reportPosition?.(viewableItems[0]?.index ?? 0)
+      }
       // The default keeps the old first row in position, which hides a row added above it.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"

@@ -1,11 +1,17 @@
-import { notifyManager, QueryClient } from '@tanstack/react-query';
+import { notifyManager, QueryClient, type Query } from '@tanstack/react-query';
 
-import type { Store } from '@/storage/store';
+import type { EntityName } from '@/protocol/entities';
+import type { Commit, Store } from '@/storage/store';
 
 // The default is a timer, which can delay each result by a frame.
 notifyManager.setScheduler(queueMicrotask);
 
-/** Creates a client whose queries all become stale whenever `store` commits. */
+function isAffected(query: Query, { changedEntities }: Commit): boolean {
+  const entity = query.meta?.entity as EntityName | undefined;
+  return entity === undefined || changedEntities.has(entity);
+}
+
+/** Creates a client whose queries become stale whenever `store` commits. */
 export function createQueryClient(store: Store): QueryClient {
   const queryClient = new QueryClient({
     defaultOptions: {
@@ -14,6 +20,8 @@ export function createQueryClient(store: Store): QueryClient {
       mutations: { networkMode: 'always' },
     },
   });
-  store.subscribe(() => void queryClient.invalidateQueries());
+  store.subscribe((commit) => {
+    void queryClient.invalidateQueries({ predicate: (query) => isAffected(query, commit) });
+  });
   return queryClient;
 }

@@ -2,14 +2,13 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { useState, type ComponentType, type PropsWithChildren, type ReactNode } from 'react';
 
 import { PROFILE_ID } from '@/domain/records/profile';
-import { findRecord } from '@/storage/records';
 
 import { ProfileContext } from './profile-context';
 import { createQueryClient } from './query-client';
 import { RuntimeContext } from './runtime-context';
 import { TodayProvider } from './today-provider';
 import { useBackgroundSync } from './use-background-sync';
-import { useLiveQuery } from './use-live-query';
+import { useLiveRecord } from './use-live-query';
 
 import type { Runtime } from '@/services/runtime';
 
@@ -24,11 +23,7 @@ interface ProfileProviderProps extends PropsWithChildren {
 }
 
 function ProfileProvider({ ErrorScreen, children }: ProfileProviderProps): ReactNode {
-  const {
-    data: profile,
-    error,
-    refetch,
-  } = useLiveQuery(['profile-context'], (db) => findRecord(db, 'profile', PROFILE_ID));
+  const { data: profile, error, refetch } = useLiveRecord('profile', PROFILE_ID);
   if (profile !== undefined) return <ProfileContext value={profile}>{children}</ProfileContext>;
   return error && <ErrorScreen error={error} onRetry={() => refetch()} />;
 }

@@ -1,23 +1,24 @@
 import {
   keepPreviousData,
-  useInfiniteQuery,
   useQuery,
   type QueryKey,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { createContext, use, useState } from 'react';
+import { createContext, use } from 'react';
+
+import { findRecord } from '@/storage/records';
 
 import { useRuntime } from './runtime-context';
 
+import type { EntityName, EntityRecord } from '@/protocol/entities';
 import type { Database } from '@/storage/database';
-import type { Cursor, Page } from '@/storage/paging';
 import type { Store } from '@/storage/store';
 
 /** False inside a screen that is not focused. Its queries then wait, and re-run on focus. */
 export const QueriesActiveContext = createContext(true);
 
 /** Skips a query that a later commit, keystroke or screen replaced while it was queued. */
-function readUnlessAborted<T>(
+export function readUnlessAborted<T>(
   store: Store,
   signal: AbortSignal,
   query: (db: Database) => PromiseLike<T>,
@@ -32,6 +33,8 @@ export interface LiveQueryOptions {
   enabled?: boolean;
   /** Shows the previous key's result while the next loads, as a search or filter should. */
   keepsPreviousData?: boolean;
+  /** The only entity that the query reads. Commits that change none of its records are ignored. */
+  entity?: EntityName;
 }
 
 /**
@@ -48,43 +51,21 @@ export function useLiveQuery<T>(
     queryKey,
     queryFn: ({ signal }) => readUnlessAborted(store, signal, query),
     enabled: options.enabled,
+    meta: { entity: options.entity },
     placeholderData: options.keepsPreviousData ? keepPreviousData : undefined,
     subscribed: use(QueriesActiveContext),
   });
 }
 
-export interface LiveList<Row> {
-  /** Undefined until the first page has loaded. */
-  rows: Row[] | undefined;
-  error: Error | null;
-  loadNextPage(): void;
-  refetch(): void;
-}
-
-/** The keyset-paged form of `useLiveQuery`. A preloaded screen gets its first page before focus. */
-export function useLiveList<Row>(
-  queryKey: QueryKey,
-  queryPage: (db: Database, cursor: Cursor) => Promise<Page<Row>>,
-): LiveList<Row> {
-  const { store } = useRuntime();
-  const isActive = use(QueriesActiveContext);
-  const [hasLoaded, setHasLoaded] = useState(false);
-  const { data, error, hasNextPage, fetchNextPage, refetch } = useInfiniteQuery({
-    queryKey,
-    queryFn: ({ pageParam, signal }) =>
-      readUnlessAborted(store, signal, (db) => queryPage(db, pageParam)),
-    initialPageParam: null as Cursor,
-    getNextPageParam: (page) => page.nextCursor,
-    placeholderData: keepPreviousData,
-    subscribed: isActive || !hasLoaded,
-  });
-  if (!hasLoaded && data !== undefined) setHasLoaded(true);
-  return {
-    rows: data?.pages.flatMap((page) => page.rows),
-    error,
-    loadNextPage() {
-      if (isActive && hasNextPage) void fetchNextPage({ cancelRefetch: false });
-    },
-    refetch: () => void refetch(),
-  };
+/** The result is null when `id` is null or no record has it. */
+export function useLiveRecord<E extends EntityName>(
+  entity: E,
+  id: string | null,
+  options?: Pick<LiveQueryOptions, 'keepsPreviousData'>,
+): UseQueryResult<EntityRecord<E> | null> {
+  return useLiveQuery(
+    ['record', entity, id],
+    async (db) => (id === null ? null : findRecord(db, entity, id)),
+    { ...options, entity },
+  );
 }

@@ -8,7 +8,7 @@ import {
   openDocumentDetail,
 } from './support/documents';
 import { expect, test } from './support/fixtures';
-import { buildDraft } from '../support/records';
+import { buildDraft, buildPayment } from '../support/records';
 
 const INVOICE_DUE_YESTERDAY = buildInvoice({ issueDate: '2027-01-01', dueDate: '2027-01-06' });
 const INVOICE_DUE_TODAY = buildInvoice({ number: '2027-0002', sequence: 2, dueDate: '2027-01-07' });
@@ -90,3 +90,30 @@ for (const timezoneId of ['America/Los_Angeles', 'Pacific/Auckland']) {
     });
   });
 }
+
+test('a row that changed far above is current when the list scrolls back', async ({
+  app,
+  page,
+}) => {
+  const invoices = Array.from({ length: 160 }, (_, index) =>
+    buildInvoice({ number: `2027-${1000 + index}`, sequence: index + 1, finalisedAt: index }),
+  );
+  const getRow = (invoice) => page.getByRole('button', { name: invoice.number });
+  const scrollToRow = (invoice, stepPx) =>
+    expect(async () => {
+      await page.mouse.wheel(0, stepPx);
+      expect(await getRow(invoice).isVisible()).toBe(true);
+    }).toPass({ intervals: [50] });
+  await app.open({ path: '/documents', records: { document: invoices } });
+  await getRow(invoices.at(-1)).hover();
+  await scrollToRow(invoices[0], 5000);
+  const payments = [invoices[0], invoices.at(-1)].map(({ id, grossMinor }) =>
+    buildPayment({ invoiceId: id, amountMinor: grossMinor }),
+  );
+  await app.saveRecords({ payment: payments });
+  await expect(getRow(invoices[0])).toContainText('Paid');
+
+  await scrollToRow(invoices.at(-1), -20_000);
+
+  await expect(getRow(invoices.at(-1))).toContainText('Paid');
+});

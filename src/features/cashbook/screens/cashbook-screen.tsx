@@ -5,7 +5,7 @@ import { List } from '@/components/list';
 import { Screen } from '@/components/screen';
 import { SectionHeading } from '@/components/section';
 import { useFormatter } from '@/providers/use-formatter';
-import { useLiveList } from '@/providers/use-live-query';
+import { useLiveList } from '@/providers/use-live-list';
 
 import { CashMovementRow } from '../components/cash-movement-row';
 import { CashSummary } from '../components/cash-summary';

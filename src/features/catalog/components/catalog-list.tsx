@@ -1,5 +1,5 @@
 import { List } from '@/components/list';
-import { useLiveList } from '@/providers/use-live-query';
+import { useLiveList } from '@/providers/use-live-list';
 
 import { CatalogItemRow } from './catalog-item-row';
 import { listCatalogItems } from '../repositories/catalog';

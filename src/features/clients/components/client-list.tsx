@@ -4,7 +4,7 @@ import { Row } from '@/components/row';
 import { RowAmount } from '@/components/row-amount';
 import { useToday } from '@/providers/today-provider';
 import { useFormatter } from '@/providers/use-formatter';
-import { useLiveList } from '@/providers/use-live-query';
+import { useLiveList } from '@/providers/use-live-list';
 
 import { listClients } from '../repositories/client-queries';
 

@@ -1,5 +1,5 @@
 import { useToday } from '@/providers/today-provider';
-import { useLiveList, type LiveList } from '@/providers/use-live-query';
+import { useLiveList, type LiveList } from '@/providers/use-live-list';
 
 import { listDocuments, type DocumentFilter } from '../repositories/document-list';
 

@@ -9,7 +9,7 @@ import { Screen } from '@/components/screen';
 import { SectionHeading } from '@/components/section';
 import { CATEGORY_LABELS } from '@/features/taxes/labels';
 import { useFormatter } from '@/providers/use-formatter';
-import { useLiveList } from '@/providers/use-live-query';
+import { useLiveList } from '@/providers/use-live-list';
 
 import { listExpenses } from '../repositories/expense-queries';
 

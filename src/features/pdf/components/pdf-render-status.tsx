@@ -5,8 +5,7 @@ import { Banner } from '@/components/banner';
 import { describeError } from '@/domain/errors';
 import { useRuntime } from '@/providers/runtime-context';
 import { useFormatter } from '@/providers/use-formatter';
-import { useLiveQuery } from '@/providers/use-live-query';
-import { findRecord } from '@/storage/records';
+import { useLiveRecord } from '@/providers/use-live-query';
 
 import { ensureDocumentPdf } from '../repositories/document-pdf';
 
@@ -17,9 +16,7 @@ const RENDER_DELAY_MS = 400;
 export function PdfRenderStatus({ documentId }: { documentId: string }): ReactNode {
   const runtime = useRuntime();
   const formatter = useFormatter();
-  const { data: pdfRecord } = useLiveQuery(['documentPdf', documentId], (db) =>
-    findRecord(db, 'documentPdf', documentId),
-  );
+  const { data: pdfRecord } = useLiveRecord('documentPdf', documentId);
   const { mutate: renderPdf, error } = useMutation({
     async mutationFn() {
       await new Promise((resolve) => setTimeout(resolve, RENDER_DELAY_MS));

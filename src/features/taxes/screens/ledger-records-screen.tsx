@@ -3,7 +3,8 @@ import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import { Row } from '@/components/row';
 import { RowAmount } from '@/components/row-amount';
 import { useFormatter } from '@/providers/use-formatter';
-import { useLiveList, useLiveQuery } from '@/providers/use-live-query';
+import { useLiveList } from '@/providers/use-live-list';
+import { useLiveQuery } from '@/providers/use-live-query';
 
 import { RecordsList } from '../components/records-list';
 import { CATEGORY_LABELS } from '../labels';

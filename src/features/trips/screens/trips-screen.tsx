@@ -12,7 +12,8 @@ import { PeriodStepper } from '@/features/taxes/components/period-stepper';
 import { getYearDeductions } from '@/features/taxes/repositories/deductions';
 import { useProfile } from '@/providers/profile-context';
 import { useFormatter } from '@/providers/use-formatter';
-import { useLiveList, useLiveQuery } from '@/providers/use-live-query';
+import { useLiveList } from '@/providers/use-live-list';
+import { useLiveQuery } from '@/providers/use-live-query';
 
 import { formatDistance } from '../components/distance-labels';
 import { TripSummary } from '../components/trip-summary';
