@@ -1,15 +1,15 @@
-import { router, useNavigation, type Href } from 'expo-router';
+import { useNavigation, useNavigationContainerRef } from 'expo-router';
 
 /**
- * Returns a function that closes every modal and opens `path`, such as `/documents/1`, in the tab
- * underneath. `router.replace` would put a second tab navigator on top of the first.
+ * Returns a function that closes every modal and opens a route, such as `documents/[documentId]`,
+ * in the tab underneath. `router.replace` would put a second tab navigator on top of the first.
  */
-export function useOpenFromModal(): (path: `/${string}`) => void {
-  const navigation = useNavigation();
-  return (path) => {
-    const tabsState = navigation.getState()?.routes[0]?.state;
-    const tabName = tabsState?.routes[tabsState.index ?? 0]?.name ?? '(dashboard)';
-    router.dismissAll();
-    router.navigate(`/(protected)/(tabs)/${tabName}${path}` as Href);
+export function useOpenFromModal(): (name: string, params: Record<string, string>) => void {
+  const modalStack = useNavigation();
+  const container = useNavigationContainerRef();
+  return (name, params) => {
+    modalStack.dispatch({ type: 'POP_TO_TOP' });
+    // The container hands an action to the focused navigator, which is now the tab's stack.
+    container.dispatch({ type: 'NAVIGATE', payload: { name, params } });
   };
 }

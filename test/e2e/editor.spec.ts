@@ -1,4 +1,5 @@
 import { fillFields, getButton } from './support/controls';
+import { getPreviewBody } from './support/documents';
 import { openNewInvoice, typeLine } from './support/editor';
 import { expect, test } from './support/fixtures';
 import { buildCatalogItem, buildClient } from '../support/records';
@@ -50,6 +51,22 @@ test('Save stores a draft that a sync has deleted since the autosave', async ({ 
   await expect(getButton(page, 'Type a line')).toBeHidden();
 
   await expectDraftToReopen({ app, page });
+});
+
+test('the preview shows a client who was renamed during the confirmation', async ({
+  app,
+  page,
+}) => {
+  const client = buildClient();
+  await app.open({ path: `/edit-document?clientId=${client.id}`, records: { client: [client] } });
+  await typeLine(page, { Description: 'Shelf', 'Unit price': '100' });
+  await getButton(page, 'Finalise').click();
+  await getButton(page, 'Finalise only').hover();
+  await app.saveRecords({ client: [{ ...client, name: 'Renamed GmbH' }] });
+
+  await getButton(page, 'Finalise only').click();
+
+  await expect(getPreviewBody(page)).toContainText('Renamed GmbH');
 });
 
 test('closing an untouched editor leaves no draft', async ({ app, page }) => {

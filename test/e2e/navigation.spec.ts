@@ -1,4 +1,4 @@
-import { buildClient, buildFinalisedDocument } from '../support/records';
+import { buildClient, buildDraft, buildFinalisedDocument } from '../support/records';
 import { getButton } from './support/controls';
 import { finaliseInEditor, typeLine } from './support/editor';
 import { expect, test } from './support/fixtures';
@@ -27,6 +27,19 @@ test('the preloaded Documents tab shows an invoice that was added meanwhile', as
   await page.getByRole('tab', { name: 'Documents' }).click();
 
   await expect(page.getByRole('button', { name: invoice.number })).toBeVisible();
+});
+
+test('finalising an edited draft does not stack a second detail screen', async ({ app, page }) => {
+  const client = buildClient();
+  const draft = buildDraft({ clientId: client.id });
+  await app.open({ path: '/documents', records: { client: [client], document: [draft] } });
+  await page.getByRole('button', { name: client.name }).click();
+  await getButton(page, /^Edit/).click();
+  await finaliseInEditor(page, 'Finalise only');
+
+  await getButton(page, 'Back').click();
+
+  await expect(getTitle(page)).toHaveText('Documents');
 });
 
 test('a document opens in the current tab', async ({ app, page }) => {

@@ -7,6 +7,7 @@ import { Text } from '@/components/text';
 import { useAction } from '@/components/use-action';
 import { redateDraft, type DraftInput } from '@/domain/documents/drafts';
 import { describeError } from '@/domain/errors';
+import { usePlannedPreview } from '@/features/pdf/hooks/use-planned-preview';
 import { FiledPeriodNotice } from '@/features/taxes/components/filed-period-notice';
 import { useProfile } from '@/providers/profile-context';
 import { useRuntime } from '@/providers/runtime-context';
@@ -55,12 +56,14 @@ function FinaliseConfirmation({
   const { vatBasis } = useProfile();
   const { formatDate, formatMoney } = useFormatter();
   const sendDocument = useSendDocument();
+  const reusePlannedPreview = usePlannedPreview(document);
   const [refundMethod, setRefundMethod] = useState(replacement?.defaultRefundMethod ?? 'bank');
   const isInvoice = document.type === 'invoice';
   const isAlreadyDue = isInvoice && document.dueDate !== null && document.dueDate < today;
 
   const finalisation = useAction(async ({ sendsDocument }: { sendsDocument: boolean }) => {
     const issuedDocument = await store.write((tx) => finaliseDraft(tx, draft, { refundMethod }));
+    reusePlannedPreview(issuedDocument);
     await onFinalised(issuedDocument);
     if (sendsDocument) await sendDocument(issuedDocument.id);
   });

@@ -19,12 +19,14 @@ export function useDocumentDetail(documentId: string): UseQueryResult<DocumentDe
 export function usePrefetchDocumentDetail(): (documentId: string) => Promise<void> {
   const runtime = useRuntime();
   const queryClient = useQueryClient();
-  return (documentId) => {
-    // Not awaited, because the page can wait for its logo to download.
-    void queryClient.prefetchQuery(getPagePreviewOptions(runtime, documentId));
-    return queryClient.prefetchQuery({
-      queryKey: [QUERY_NAME, documentId],
+  return async (documentId) => {
+    const queryKey = [QUERY_NAME, documentId];
+    await queryClient.prefetchQuery({
+      queryKey,
       queryFn: () => runtime.store.read((db) => findDocumentDetail(db, documentId)),
     });
+    const detail = queryClient.getQueryData<DocumentDetail | null>(queryKey);
+    // Not awaited, because the page can wait for its logo to download.
+    if (detail) void queryClient.prefetchQuery(getPagePreviewOptions(runtime, detail.summary.id));
   };
 }

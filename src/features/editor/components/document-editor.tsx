@@ -14,8 +14,7 @@ import { DOCUMENT_TYPE_LABELS } from '@/features/documents/view/labels';
 import { ExchangeRateField } from '@/features/exchange-rates/components/exchange-rate-field';
 import { useOpenFromModal } from '@/navigation/use-open-from-modal';
 import { useFormatter } from '@/providers/use-formatter';
-import { useLiveQuery } from '@/providers/use-live-query';
-import { findRecord } from '@/storage/records';
+import { useLiveRecord } from '@/providers/use-live-query';
 
 import { ClientSection } from './client-section';
 import { DateFields } from './date-fields';
@@ -28,8 +27,6 @@ import { useDraftForm } from '../hooks/use-draft-form';
 import { useFinalisationCheck } from '../hooks/use-finalisation-check';
 
 import type { EditorData } from '../repositories/editor-data';
-import type { Client } from '@/domain/records/client';
-import type { Document } from '@/domain/records/document';
 
 const UNSAVED_CONFIRMATION = {
   title: 'Your latest changes could not be saved',
@@ -37,15 +34,6 @@ const UNSAVED_CONFIRMATION = {
   confirmLabel: 'Close anyway',
   isDestructive: true,
 };
-
-function useClient(clientId: string | null): Client | null {
-  const query = useLiveQuery(
-    ['client', clientId],
-    async (db) => (clientId ? findRecord(db, 'client', clientId) : null),
-    { keepsPreviousData: true },
-  );
-  return query.data ?? null;
-}
 
 export function DocumentEditor({ data }: { data: EditorData }): ReactNode {
   const { draft, sourceNumber } = data;
@@ -55,7 +43,9 @@ export function DocumentEditor({ data }: { data: EditorData }): ReactNode {
   const prefetchDetail = usePrefetchDocumentDetail();
   const draftForm = useDraftForm(draft);
   const { form, header, lines, input } = draftForm;
-  const client = useClient(header.clientId);
+  const { data: client = null } = useLiveRecord('client', header.clientId, {
+    keepsPreviousData: true,
+  });
   const autosave = useAutosave(input);
   const { linesRefusal, checkDraft } = useFinalisationCheck(draftForm);
   const [isConfirming, setIsConfirming] = useState(false);
@@ -64,16 +54,17 @@ export function DocumentEditor({ data }: { data: EditorData }): ReactNode {
     async () => (await autosave.saveChanges()) || confirm(UNSAVED_CONFIRMATION),
   );
 
-  async function openDocument({ id }: Document): Promise<void> {
+  // The detail screen resolves a finalised draft's id to the document issued from it.
+  async function openDocument(): Promise<void> {
     autosave.stopSaving();
-    await prefetchDetail(id);
+    await prefetchDetail(draft.id);
     allowRemoval();
-    openFromModal(`/documents/${id}`);
+    openFromModal('documents/[documentId]', { documentId: draft.id });
   }
 
   async function saveAndOpenDraft(): Promise<void> {
     await autosave.saveNow();
-    await openDocument(draft);
+    await openDocument();
   }
 
   async function openPreview(): Promise<void> {

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactNode } from 'react';
 
 import { Banner } from '@/components/banner';
 import { Button } from '@/components/button';
@@ -22,6 +22,9 @@ import type { LinesRefusal } from '../hooks/use-finalisation-check';
 import type { LinesAction } from '../state/lines-reducer';
 import type { CatalogItem } from '@/domain/records/catalog-item';
 
+/** More than a screen holds. Further lines mount after the first frame. */
+const INITIAL_LINE_COUNT = 15;
+
 interface LinesSectionProps {
   lines: LinesControl;
   mostUsedItems: CatalogItem[];
@@ -33,6 +36,7 @@ export function LinesSection({ lines, mostUsedItems, refusal }: LinesSectionProp
   const { createId } = useRuntime().cryptography;
   const { defaultVatRateE3 } = useProfile();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const mountedLineCount = useDeferredValue(Infinity, INITIAL_LINE_COUNT);
   const isFull = parsedLines.length >= MAX_DOCUMENT_LINES;
 
   function addLine(action: LinesAction): void {
@@ -67,7 +71,7 @@ export function LinesSection({ lines, mostUsedItems, refusal }: LinesSectionProp
         />
       )}
       <ItemChips items={mostUsedItems} onPick={addItem} />
-      {parsedLines.map((parsedLine, index) => (
+      {parsedLines.slice(0, mountedLineCount).map((parsedLine, index) => (
         <LineCard
           key={parsedLine.values.id}
           parsedLine={parsedLine}
