@@ -13,25 +13,11 @@ import type { Database } from '../database';
 import type { ChangeBatch, Projection } from './projection';
 import type { Payment } from '@/domain/records/payment';
 
-/** Returns the history of each finalised invoice among `invoiceIds`. */
-export async function loadInvoiceHistories(
+function selectCancellations(
   db: Database,
   invoiceIds: readonly string[],
-): Promise<InvoiceHistory[]> {
-  const histories = new Map<string, InvoiceHistory & { payments: Payment[] }>();
-  for (const invoice of (await findRecords(db, 'document', invoiceIds)).values()) {
-    if (invoice.type === 'invoice' && isFinalised(invoice)) {
-      histories.set(invoice.id, { invoice, payments: [], cancellation: null });
-    }
-  }
-
-  const invoicePayments = await db
-    .select()
-    .from(payments)
-    .where(isAnyOf(payments.invoiceId, invoiceIds));
-  for (const payment of invoicePayments) histories.get(payment.invoiceId)?.payments.push(payment);
-
-  const cancellations = await db
+): Promise<(Pick<Document, 'id' | 'issueDate'> & { invoiceId: string | null })[]> {
+  return db
     .select({
       id: documents.id,
       issueDate: documents.issueDate,
@@ -46,6 +32,26 @@ export async function loadInvoiceHistories(
       ),
     )
     .orderBy(documents.issueDate, documents.id);
+}
+
+/** Returns the history of each finalised invoice among `invoiceIds`. */
+export async function loadInvoiceHistories(
+  db: Database,
+  invoiceIds: readonly string[],
+): Promise<InvoiceHistory[]> {
+  const [invoices, invoicePayments, cancellations] = await Promise.all([
+    findRecords(db, 'document', invoiceIds),
+    db.select().from(payments).where(isAnyOf(payments.invoiceId, invoiceIds)),
+    selectCancellations(db, invoiceIds),
+  ]);
+
+  const histories = new Map<string, InvoiceHistory & { payments: Payment[] }>();
+  for (const invoice of invoices.values()) {
+    if (invoice.type === 'invoice' && isFinalised(invoice)) {
+      histories.set(invoice.id, { invoice, payments: [], cancellation: null });
+    }
+  }
+  for (const payment of invoicePayments) histories.get(payment.invoiceId)?.payments.push(payment);
   for (const cancellation of cancellations) {
     const history = histories.get(cancellation.invoiceId ?? '');
     // Two phones can each cancel one invoice. Only the first cancellation reverses it.

@@ -4,7 +4,6 @@ import { Screen } from '@/components/screen';
 import { SyncNotices } from '@/features/account/components/sync-notices';
 import { OverdueInvoices } from '@/features/documents/components/overdue-invoices';
 import { ReceivablesCards } from '@/features/documents/components/receivables-cards';
-import { useReceivables } from '@/features/documents/hooks/use-receivables';
 import { ReserveCard } from '@/features/taxes/components/reserve-card';
 import { ReservePrompt } from '@/features/taxes/components/reserve-prompt';
 import { useProfile } from '@/providers/profile-context';
@@ -21,8 +20,6 @@ import type { ReactNode } from 'react';
 export function DashboardScreen(): ReactNode {
   const { name } = useProfile();
   const today = useToday();
-  // Queries run in order, so the top cards do not arrive late and shift the rest.
-  const receivablesQuery = useReceivables();
   const query = useLiveQuery(
     ['dashboard', today],
     (db) => getDashboard(db, today),
@@ -33,10 +30,10 @@ export function DashboardScreen(): ReactNode {
     <Screen title={name}>
       <SyncNotices />
       <QueryView query={query}>
-        {({ reserve, overdueInvoices, hasDocuments }) => (
+        {({ receivables, reserve, overdueInvoices, hasDocuments }) => (
           <>
             {!hasDocuments && <FirstInvoicePrompt />}
-            <ReceivablesCards query={receivablesQuery} />
+            <ReceivablesCards receivables={receivables} />
             <ReserveCard summary={reserve} />
             <ReservePrompt summary={reserve} />
             <QuickActions />

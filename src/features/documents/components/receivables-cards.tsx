@@ -2,7 +2,6 @@ import { StyleSheet } from 'react-native';
 
 import { Card } from '@/components/card';
 import { Columns } from '@/components/columns';
-import { QueryView } from '@/components/query-view';
 import { Text } from '@/components/text';
 import { formatCount } from '@/domain/plural';
 import { useFormatter } from '@/providers/use-formatter';
@@ -11,7 +10,6 @@ import { spacing } from '@/theme/metrics';
 import { openInvoiceList } from '../routes';
 
 import type { Receivables } from '../repositories/receivables';
-import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
 /** The width of a tabular digit in the `title` text variant. */
@@ -48,21 +46,14 @@ function ReceivablesCard({ status, invoiceCount, amountMinor }: ReceivablesCardP
   );
 }
 
-export function ReceivablesCards({ query }: { query: UseQueryResult<Receivables> }): ReactNode {
+export function ReceivablesCards({ receivables }: { receivables: Receivables }): ReactNode {
+  const { unpaidCount, unpaidMinor, overdueCount, overdueMinor } = receivables;
   const { formatMoney } = useFormatter();
   return (
-    <QueryView query={query}>
-      {({ unpaidCount, unpaidMinor, overdueCount, overdueMinor }) => (
-        <Columns minWidth={formatMoney(unpaidMinor).length * DIGIT_WIDTH + 2 * spacing.lg}>
-          <ReceivablesCard status="unpaid" invoiceCount={unpaidCount} amountMinor={unpaidMinor} />
-          <ReceivablesCard
-            status="overdue"
-            invoiceCount={overdueCount}
-            amountMinor={overdueMinor}
-          />
-        </Columns>
-      )}
-    </QueryView>
+    <Columns minWidth={formatMoney(unpaidMinor).length * DIGIT_WIDTH + 2 * spacing.lg}>
+      <ReceivablesCard status="unpaid" invoiceCount={unpaidCount} amountMinor={unpaidMinor} />
+      <ReceivablesCard status="overdue" invoiceCount={overdueCount} amountMinor={overdueMinor} />
+    </Columns>
   );
 }
 

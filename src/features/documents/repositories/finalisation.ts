@@ -52,11 +52,11 @@ function buildBlankClient({ address }: Profile): Party {
 }
 
 async function assembleDocument(db: Database, input: DraftInput): Promise<AssembledDocument> {
-  const profile = await getProfile(db);
-  const client = await findDraftClient(db, input.clientId);
-  const sourceRecord = input.sourceDocumentId
-    ? await findRecord(db, 'document', input.sourceDocumentId)
-    : null;
+  const [profile, client, sourceRecord] = await Promise.all([
+    getProfile(db),
+    findDraftClient(db, input.clientId),
+    input.sourceDocumentId ? findRecord(db, 'document', input.sourceDocumentId) : null,
+  ]);
   const source = sourceRecord && isFinalised(sourceRecord) ? sourceRecord : null;
   const content = prepareContent(input, profile);
   const document = {

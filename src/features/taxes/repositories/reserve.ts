@@ -55,8 +55,11 @@ async function listYearReserves(
     const endDate = today < yearRange.endDate ? today : yearRange.endDate;
     return { taxYear, yearRange, yearStartDate: startDate, startDate, endDate };
   });
-  const years = await addLedgerTotals(db, await addDeductions(db, context, slices));
-  const taxPayments = await listTaxPayments(db, taxYears);
+  const [slicesWithTotals, taxPayments] = await Promise.all([
+    addLedgerTotals(db, slices),
+    listTaxPayments(db, taxYears),
+  ]);
+  const years = await addDeductions(db, context, slicesWithTotals);
 
   const reserves = years.map(({ taxYear, yearRange, startDate, endDate, totals, deductions }) => {
     const settings = context.getSettings(taxYear);
@@ -97,9 +100,8 @@ function isLocalTaxRateMissing({ input, profitMinor }: YearReserve): boolean {
 }
 
 export async function getReserveSummary(db: Database, today: IsoDate): Promise<ReserveSummary> {
-  const context = await loadTaxContext(db);
+  const [context, firstDate] = await Promise.all([loadTaxContext(db), findFirstLedgerDate(db)]);
   const taxYear = getTaxYear(today, context.profile.taxYearStart);
-  const firstDate = await findFirstLedgerDate(db);
   const firstYear = getTaxYear(firstDate ?? today, context.profile.taxYearStart);
   // Years that were kept in other books are skipped, or a refund for one would count as a debt.
   const unsettledYears = listEarlierYears(taxYear).filter((year) => {

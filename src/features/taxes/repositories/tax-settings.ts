@@ -18,8 +18,10 @@ export function getJurisdiction(profile: Profile): Jurisdiction {
 }
 
 export async function loadTaxContext(db: Database): Promise<TaxContext> {
-  const profile = await getProfile(db);
-  const storedSettings = await db.select().from(taxSettings).orderBy(taxSettings.id);
+  const [profile, storedSettings] = await Promise.all([
+    getProfile(db),
+    db.select().from(taxSettings).orderBy(taxSettings.id),
+  ]);
   return {
     profile,
     getSettings: (taxYear) => resolveTaxSettings(taxYear, storedSettings, getJurisdiction(profile)),
