@@ -1,6 +1,7 @@
 import { registerRootComponent } from 'expo';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 
+import { preloadFonts } from '@/components/ui-provider';
 import { createLifecycle, type Lifecycle } from '@/services/lifecycle';
 import { useAppearanceStore } from '@/stores/appearance-store';
 
@@ -18,6 +19,7 @@ function resetSettings(): void {
 export function startApp(services: Services): Lifecycle {
   // UiProvider renders nothing until the fonts have loaded, and then hides the splash screen.
   void preventAutoHideAsync();
+  preloadFonts();
   const lifecycle = createLifecycle(services, resetSettings);
   void lifecycle.openRuntime();
   registerRootComponent(() => <Root lifecycle={lifecycle} context={routes} />);

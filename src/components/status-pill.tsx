@@ -11,19 +11,15 @@ import type { ReactNode } from 'react';
 export function StatusPill({ label, tone }: { label: string; tone: Tone }): ReactNode {
   const backgroundColor = useColors()[`${tone}Tint`];
   return (
-    <View style={styles.container}>
-      <View style={[styles.pill, { backgroundColor }]}>
-        <Text variant="tag" color={tone}>
-          {label}
-        </Text>
-      </View>
+    <View style={[styles.pill, { backgroundColor }]}>
+      <Text variant="tag" color={tone}>
+        {label}
+      </Text>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  // Keeps the pill at its own width in a column that stretches its children.
-  container: { flexDirection: 'row' },
   pill: {
     flexShrink: 1,
     paddingHorizontal: spacing.sm,
