@@ -8,7 +8,8 @@ import { getDevPort } from './ports';
 
 /** Serves the web export in `directory` on the app's port. */
 export function serveWebBuild(directory: string): Server {
-  const serveFile = serveStatic(directory);
+  // Each exported file, other than the page, has its content hash in its name.
+  const serveFile = serveStatic(directory, { index: false, immutable: true, maxAge: '1y' });
   const indexHtml = readFileSync(path.join(directory, 'index.html'));
 
   // A path that names no file is a route of the single-page app.
