@@ -9,7 +9,7 @@ const FACE_ID_REASON = 'Billwren uses Face ID to unlock your invoices and books.
 const config: ExpoConfig = {
   name: 'Billwren',
   slug: 'billwren',
-  version: '1.0.0',
+  version: '1.1.0',
   platforms: ['ios', 'android'],
   // Google sign-in redirects to the application id.
   scheme: ['billwren', APPLICATION_ID],
