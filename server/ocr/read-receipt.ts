@@ -33,8 +33,14 @@ const LATER_PASSES: (RecognitionOptions & { fields: (keyof ReceiptFields)[] })[]
     widthFactor: 1.3,
     thickensStrokes: false,
   },
-  // RAW_LINE does not clip digits that are taller than their label. Its confidences are too low to
-  // rank vendor names.
+  {
+    fields: ['date'],
+    language: 'deu',
+    segmentation: PSM.SINGLE_BLOCK,
+    widthFactor: 1.3,
+    thickensStrokes: false,
+  },
+  // RAW_LINE does not clip digits that are taller than their label.
   {
     fields: ['date', 'total'],
     language: 'eng',
