@@ -9,6 +9,10 @@ const usesDevServer = Boolean(process.env.E2E_DEV_SERVER);
 // The tests' own servers default to other ports than `npm run dev`, so both can run at once.
 if (!usesDevServer) process.env.DEV_PORT ??= '8091';
 
+// A test's page is too short-lived to repay the optimising compilers, or a young heap that grows.
+const V8_FLAGS =
+  '--no-turbofan --no-wasm-tier-up --no-wasm-dynamic-tiering --min-semi-space-size=32';
+
 const webServers = [
   {
     command: 'npx expo export --platform web && npx tsx ../test/e2e/support/serve-web-build.ts',
@@ -37,7 +41,7 @@ export default defineConfig({
   webServer: usesDevServer ? undefined : webServers,
   use: {
     baseURL: getDevUrl('app'),
-    launchOptions: { executablePath: findChromium() },
+    launchOptions: { executablePath: findChromium(), args: [`--js-flags=${V8_FLAGS}`] },
     viewport: { width: 390, height: 844 },
     contextOptions: { reducedMotion: 'reduce' },
     locale: 'en-US',
