@@ -19,9 +19,9 @@ function resetSettings(): void {
 export function startApp(services: Services): Lifecycle {
   // UiProvider renders nothing until the fonts have loaded, and then hides the splash screen.
   void preventAutoHideAsync();
-  preloadFonts();
   const lifecycle = createLifecycle(services, resetSettings);
   void lifecycle.openRuntime();
+  preloadFonts();
   registerRootComponent(() => <Root lifecycle={lifecycle} context={routes} />);
   return lifecycle;
 }
