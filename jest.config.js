@@ -1,5 +1,5 @@
 const platform = process.env.TEST_PLATFORM ?? 'ios';
-const caller = { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true };
+const caller = { name: 'metro', bundler: 'jest', platform };
 
 module.exports = {
   preset: `jest-expo/${platform}`,
@@ -10,6 +10,7 @@ module.exports = {
   setupFilesAfterEnv: ['<rootDir>/test/native/support/setup.ts'],
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
   transform: { '\\.[jt]sx?$': ['<rootDir>/test/native/support/transformer.js', { caller }] },
-  maxWorkers: '100%',
+  // Parallel workers would each transform the whole app. `npm test` fills the other cores.
+  maxWorkers: 1,
   testTimeout: 120_000,
 };

@@ -47,6 +47,15 @@ test.each(listProtectedPaths())('%s renders the sample business', async (path) =
   expect(logError).not.toHaveBeenCalled();
 });
 
+test('the Documents tab loads its rows out of sight', async () => {
+  jest.requireMock('@/components/use-has-elapsed').useHasElapsed.mockReturnValue(true);
+
+  await renderApp(await openSampleLifecycle());
+
+  expect(screen.queryAllByText('Paid', { includeHiddenElements: true })).not.toHaveLength(0);
+  expect(screen.queryByText('Paid')).not.toBeOnTheScreen();
+});
+
 test('an empty database opens onboarding', async () => {
   await renderApp(await openLifecycle());
   expect(await screen.findByRole('button', { name: /^Country/ })).toBeOnTheScreen();

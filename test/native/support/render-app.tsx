@@ -15,7 +15,9 @@ import { createTestClock, openSqlite } from '../../support/store';
 jest.mock('@/start', () => ({ startApp: jest.fn() }));
 jest.mock('@/services/device/print-fonts', () => ({ printFonts: { loadFont: async () => '' } }));
 // Deferred content mounts at once, so that `renderApp` resolves with the whole screen.
-jest.mock('@/components/use-has-elapsed', () => ({ useHasElapsed: () => true }));
+jest.mock('@/components/deferred', () => ({ Deferred: ({ children }) => children }));
+// No tab is preloaded in the middle of a test.
+jest.mock('@/components/use-has-elapsed', () => ({ useHasElapsed: jest.fn() }));
 configure({ asyncUtilTimeout: 20_000 });
 
 const IDLE_INTERVAL_MS = 10;
