@@ -7,7 +7,7 @@ import { splitIntoBands } from './image/text-bands';
 import type { TextImage } from './image/clean-image';
 import type { BandReader } from './tesseract';
 
-export interface Page {
+interface Page {
   image: TextImage;
   bands: TextImage[];
 }

@@ -1,10 +1,10 @@
 import { PSM } from 'tesseract.js';
 
 import { extractFields, findUncertainFields } from './fields/extract-fields';
-import { hasReachedFooter, mayContainField } from './fields/relevant-lines';
+import { mayContainField } from './fields/relevant-lines';
 import { cleanImage, type TextImage } from './image/clean-image';
-import { findUprightPage, type Page } from './orientation';
-import { type BandReader, createBandReader, type RecognitionOptions } from './tesseract';
+import { findUprightPage } from './orientation';
+import { createBandReader, type RecognitionOptions } from './tesseract';
 
 import type { DateOptions } from './fields/date';
 import type { TextLine } from './fields/text-line';
@@ -53,20 +53,6 @@ const LATER_PASSES: (RecognitionOptions & { fields: (keyof ReceiptFields)[] })[]
 /** Reads the uncut page, because a band's edge can run through a tilted or curled line. */
 const PAGE_PASS: RecognitionOptions = { ...FIRST_PASS, language: 'eng' };
 
-async function readUntilFooter(
-  page: Page,
-  readBand: BandReader,
-  options: DateOptions,
-): Promise<RecognisedBand[]> {
-  const bands: RecognisedBand[] = [];
-  for (const band of page.bands) {
-    bands.push({ band, lines: await readBand(band) });
-    const linesSoFar = bands.flatMap(({ lines }) => lines);
-    if (hasReachedFooter(linesSoFar, options)) break;
-  }
-  return bands;
-}
-
 /** Returns the lines of all `bands`, with a new reading of those that may hold one of `fields`. */
 async function rereadFields(
   bands: RecognisedBand[],
@@ -89,7 +75,8 @@ export async function readReceipt(photo: GreyImage, options: DateOptions): Promi
 
   const readBand = createBandReader(FIRST_PASS);
   const page = await findUprightPage(image, readBand);
-  const bands = await readUntilFooter(page, readBand, options);
+  const bands: RecognisedBand[] = [];
+  for (const band of page.bands) bands.push({ band, lines: await readBand(band) });
   const linesByPass = [bands.flatMap(({ lines }) => lines)];
   for (const pass of LATER_PASSES) {
     const uncertainFields = findUncertainFields(linesByPass, options);

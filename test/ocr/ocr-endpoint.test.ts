@@ -80,6 +80,15 @@ test('reads an English receipt in the date order of the user', async () => {
   });
 });
 
+test('includes a tip from a card slip under the bill', async () => {
+  const bill =
+    'Harbor Grill\n410 Mill Street\n03/14/2025 2:15 PM\nSubtotal   $40.00\nSales tax   $3.30\nTotal   $43.30\nVisa   $43.30';
+  const slip =
+    'Thank you\nCustomer copy\nAmount   $43.30\nTip   $8.00\nTotal   $51.30\nVisa   $51.30';
+
+  expect((await recogniseImage(await drawReceipt(`${bill}\n${slip}`))).total).toBe('51.30');
+});
+
 test.each([
   [600, 800],
   [1, 1],

@@ -1,25 +1,13 @@
-import { getRole, hasAmount } from './amount-lines';
-import { type DateOptions, mayContainDate } from './date';
-import { findUncertainFields } from './extract-fields';
+import { getRole } from './amount-lines';
+import { mayContainDate } from './date';
 import { getMeanConfidence, getSearchText, type TextLine } from './text-line';
-import { isTotalPaid } from './total';
 
 import type { ReceiptFields } from '@/protocol/ocr';
 
 const HEADER_BAND_COUNT = 6;
-const MIN_FOOTER_LINE_COUNT = 2;
 /** Below this confidence, a line's label may have been misread. */
 const MIN_LABEL_CONFIDENCE = 80;
 const AMOUNT_FRAGMENT = /\d ?[.,] ?\d/;
-
-/** Whether `lines`, read from the top, settle every field and end in text after the payment. */
-export function hasReachedFooter(lines: TextLine[], options: DateOptions): boolean {
-  return (
-    !lines.slice(-MIN_FOOTER_LINE_COUNT).some(hasAmount) &&
-    isTotalPaid(lines) &&
-    findUncertainFields([lines], options).length === 0
-  );
-}
 
 function mayContainTotal(line: TextLine): boolean {
   const text = getSearchText(line);

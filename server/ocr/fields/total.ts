@@ -114,6 +114,7 @@ export function findTotalCandidates(textLines: TextLine[]): Candidate<number>[] 
   // A negative total is a refund, which must not be proposed as an expense.
   if (totalLines.length > 0 && totalLines.every((line) => line.isNegative)) return [];
 
+  const isPaid = (amount: number): boolean => scorePayment(amount, lines) >= PAYMENT_SCORE;
   const amounts = new Set([
     ...lines.flatMap((line) => line.amounts),
     ...getAmountsAfterChange(lines),
@@ -122,18 +123,9 @@ export function findTotalCandidates(textLines: TextLine[]): Candidate<number>[] 
     .filter((amount) => amount > 0)
     .map((amount) => {
       const score = scoreAmount(amount, lines);
-      const isPaid = scorePayment(amount, lines) >= PAYMENT_SCORE;
-      const adjustedAmount = isPaid ? undefined : findAdjustedAmount(amount, lines);
-      return adjustedAmount
+      const adjustedAmount = findAdjustedAmount(amount, lines);
+      return adjustedAmount && (!isPaid(amount) || isPaid(adjustedAmount))
         ? { value: adjustedAmount, score: SUM_SCORE }
         : { value: amount, score };
     });
-}
-
-/** Whether the best candidate is both labelled as a total and matched by a payment. */
-export function isTotalPaid(textLines: TextLine[]): boolean {
-  const [best] = findTotalCandidates(textLines).sort((a, b) => b.score - a.score);
-  if (!best) return false;
-  const lines = findAmountLines(textLines);
-  return scoreLabel(best.value, lines) > 0 && scorePayment(best.value, lines) >= PAYMENT_SCORE;
 }
