@@ -38,7 +38,7 @@ export function DashboardScreen(): ReactNode {
             <ReservePrompt summary={reserve} />
             <QuickActions />
             <OverdueInvoices invoices={overdueInvoices} />
-            <Deferred>
+            <Deferred isInView={overdueInvoices.length === 0}>
               <YearCard year={reserve.currentYear} />
             </Deferred>
           </>
