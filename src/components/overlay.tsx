@@ -6,6 +6,7 @@ import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 import { QueriesActiveContext } from '@/providers/use-live-query';
 import { useColors } from '@/theme/use-colors';
 
+import { DoubleTapGuard } from './double-tap-guard';
 import { hideToast } from './toast';
 import { useAndroidBack } from './use-android-back';
 
@@ -70,10 +71,15 @@ export function Overlay({ role, label, onDismiss, children }: OverlayProps): Rea
         <Animated.View
           entering={FadeIn.duration(OVERLAY_ANIMATION_MS)}
           exiting={FadeOut.duration(OVERLAY_ANIMATION_MS)}
-          onStartShouldSetResponder={() => true}
-          onResponderRelease={() => onDismiss()}
           style={[StyleSheet.absoluteFill, { backgroundColor: colors.backdrop }]}
-        />
+        >
+          <DoubleTapGuard
+            onStartShouldSetResponder={() => true}
+            onResponderRelease={() => onDismiss()}
+            collapsable={false}
+            style={StyleSheet.absoluteFill}
+          />
+        </Animated.View>
         {children}
       </View>
     </Portal>

@@ -1,13 +1,11 @@
-import { router } from 'expo-router';
 import { BottomTabBarHeightCallbackContext, type BottomTabBarProps } from 'expo-router/js-tabs';
 import { Fragment, use, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon } from '@/components/icon';
-import { Touchable } from '@/components/touchable';
-import { FLOATING_SHADOW, MAX_CONTENT_WIDTH, radius } from '@/theme/metrics';
+import { MAX_CONTENT_WIDTH } from '@/theme/metrics';
 import { useColors } from '@/theme/use-colors';
 
+import { NewInvoiceButton } from './new-invoice-button';
 import { TabButton } from './tab-button';
 
 export const TABS = [
@@ -16,10 +14,6 @@ export const TABS = [
   { name: '(clients)', label: 'Clients', icon: 'people' },
   { name: '(more)', label: 'More', icon: 'ellipsis-horizontal-circle' },
 ] as const;
-
-const ADD_BUTTON_SIZE = 54;
-/** Less than the padding under the strip's text, which the button must not cover. */
-const ADD_BUTTON_OVERHANG = 6;
 
 interface TabBarSlots {
   /** Shown above the tabs, on every screen of every tab. */
@@ -75,13 +69,7 @@ export function TabBar({
             </Fragment>
           ))}
         </View>
-        <Touchable
-          aria-label="New invoice"
-          onPress={() => router.navigate('/edit-document?type=invoice')}
-          style={[styles.addButton, { backgroundColor: colors.accent }]}
-        >
-          <Icon name="add" size={30} color="onAccent" />
-        </Touchable>
+        <NewInvoiceButton />
       </View>
     </View>
   );
@@ -92,14 +80,4 @@ const styles = StyleSheet.create({
   column: { width: '100%', maxWidth: MAX_CONTENT_WIDTH },
   tabs: { flexDirection: 'row' },
   addButtonGap: { width: '17%' },
-  addButton: {
-    position: 'absolute',
-    top: -ADD_BUTTON_OVERHANG,
-    width: ADD_BUTTON_SIZE,
-    height: ADD_BUTTON_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.pill,
-    boxShadow: FLOATING_SHADOW,
-  },
 });

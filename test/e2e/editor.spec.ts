@@ -1,5 +1,5 @@
 import { fillFields, getButton } from './support/controls';
-import { getPreviewBody } from './support/documents';
+import { getPreviewBody, getStatusCard } from './support/documents';
 import { openNewInvoice, typeLine } from './support/editor';
 import { expect, test } from './support/fixtures';
 import { buildCatalogItem, buildClient } from '../support/records';
@@ -11,6 +11,10 @@ async function expectDraftToReopen({ app, page }) {
   await app.relaunch(`/edit-document?documentId=${documentId}`);
   await getButton(page, /Oak shelf/).click();
   await expect(page.getByRole('textbox', { name: 'Unit price' })).toHaveValue('about 40');
+}
+
+async function pauseTimers(page) {
+  await page.clock.pauseAt(Date.now() + 5000);
 }
 
 async function waitForAutosave(app) {
@@ -115,6 +119,44 @@ test('Finalise shows that a draft has no lines', async ({ app, page }) => {
   await getButton(page, 'Finalise').click();
 
   await expect(page.getByText('Add at least one line.')).toBeInViewport();
+});
+
+test('the second tap of a double tap does not close the sheet that the first opened', async ({
+  app,
+  page,
+}) => {
+  await page.clock.install();
+  await app.open({ path: '/edit-document' });
+  await getButton(page, 'New client').hover();
+  await pauseTimers(page);
+
+  await getButton(page, 'New client').click();
+  await page.getByRole('dialog').waitFor();
+  await page.mouse.click(5, 5);
+  await page.clock.runFor(1000);
+  await expect(page.getByRole('dialog')).toBeVisible();
+
+  await page.mouse.click(5, 5);
+  await expect(page.getByRole('dialog')).toBeHidden();
+});
+
+test('the second tap of a double tap on Save does not start another invoice', async ({
+  app,
+  page,
+}) => {
+  await page.clock.install();
+  await app.open();
+  const { x, y } = await getButton(page.getByRole('navigation'), 'New invoice').boundingBox();
+  await openNewInvoice(page);
+  await getButton(page, 'Save').hover();
+  await pauseTimers(page);
+
+  await getButton(page, 'Save').click();
+  await getStatusCard(page).waitFor();
+  await page.mouse.click(x + 20, y + 20);
+  await page.clock.runFor(1000);
+
+  await expect(getStatusCard(page)).toBeVisible();
 });
 
 test('the second tap of a double tap cannot confirm the Finalise sheet', async ({ app, page }) => {
